@@ -1,0 +1,44 @@
+// A calendar date is a YYYY-MM-DD string. It has no time zone, never passes through UTC,
+// and sorts and compares as text.
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+/** Returns the day of `instant` (a Date or epoch milliseconds) in that Date's time zone. */
+export function toCalendarDate(instant) {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+/** Returns local midnight at the start of `date`. */
+export function parseCalendarDate(date) {
+  return parseISO(date);
+}
+
+export function getToday() {
+  return toCalendarDate(Date.now());
+}
+
+export function isCalendarDate(value) {
+  return /^\d{4}-\d{2}-\d{2}$/.test(value) && isValid(parseISO(value));
+}
+
+export function addCalendarDays(date, dayCount) {
+  return toCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+/** Returns the signed number of days from `startDate` to `endDate`. */
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+/** Returns the Monday of the week that contains `date`. */
+export function getWeekStart(date) {
+  return toCalendarDate(startOfISOWeek(parseISO(date)));
+}
+
+export function listCalendarDates(startDate, dayCount) {
+  return Array.from({ length: dayCount }, (_, index) => addCalendarDays(startDate, index));
+}

@@ -1,0 +1,3 @@
+export * from './drillCatalog.js';
+export * from './libraryDrill.js';
+export * from './tableGeometry.js';

@@ -1,0 +1,2 @@
+export * from './calculateSuccessRate.js';
+export * from './summarizeSessions.js';

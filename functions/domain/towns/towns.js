@@ -1,0 +1,58 @@
+import { normalizeSearchText } from '../normalizeSearchText.js';
+import { TOWN_ROWS } from './townRows.js';
+
+/** Other names of a town, by the normalized name in TOWN_ROWS. */
+const ALIASES = {
+  warszawa: ['warsaw', 'wawa'],
+  krakow: ['cracow'],
+  'gorzow wielkopolski': ['gorzow', 'gorzow wlkp'],
+  'ostrow wielkopolski': ['ostrow wlkp'],
+  'piotrkow trybunalski': ['piotrkow'],
+  'bielsko biala': ['bielsko'],
+  london: ['londyn'],
+  edinburgh: ['edynburg'],
+  cardiff: ['caerdydd'],
+  swansea: ['abertawe'],
+  derry: ['londonderry'],
+  'kingston upon hull': ['hull'],
+  'newcastle upon tyne': ['newcastle'],
+  'stoke on trent': ['stoke'],
+};
+
+let townIndex = null;
+
+// Built on first use, to keep 2,000 normalizations out of the app's launch.
+function getTownIndex() {
+  if (!townIndex) {
+    const entries = TOWN_ROWS.split(';').map((row) => {
+      const [name, country, latitude, longitude] = row.split(',');
+      const key = normalizeSearchText(name);
+      const town = { name, country, latitude: Number(latitude), longitude: Number(longitude) };
+      return { town, keys: [key, ...(ALIASES[key] ?? [])] };
+    });
+    const townsByKey = new Map();
+    // The reverse order lets the most populous town keep a shared key.
+    for (const { town, keys } of [...entries].reverse()) {
+      keys.forEach((key) => townsByKey.set(`${town.country}/${key}`, town));
+    }
+    townIndex = { entries, townsByKey };
+  }
+  return townIndex;
+}
+
+/** Returns `{ name, country, latitude, longitude }` for a name or alias, or null. */
+export function findTown(name, country) {
+  return getTownIndex().townsByKey.get(`${country}/${normalizeSearchText(name)}`) ?? null;
+}
+
+/** Returns the most populous towns whose name or alias starts with `text`. */
+export function suggestTowns(text, maxCount) {
+  const prefix = normalizeSearchText(text);
+  if (prefix === '') {
+    return [];
+  }
+  return getTownIndex()
+    .entries.filter(({ keys }) => keys.some((key) => key.startsWith(prefix)))
+    .slice(0, maxCount)
+    .map(({ town }) => town);
+}
