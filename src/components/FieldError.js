@@ -1,0 +1,19 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+
+import { Icon } from './Icon.js';
+import { Row } from './Layout.js';
+import { Text } from './Text.js';
+
+export function FieldError({ message }) {
+  if (!message) {
+    return null;
+  }
+  return (
+    <Row role="alert" aria-live="polite" accessible align="flex-start">
+      <Icon icon={CircleAlert} size={17} color="danger" />
+      <Text variant="caption" color="danger">
+        {message}
+      </Text>
+    </Row>
+  );
+}

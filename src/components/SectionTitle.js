@@ -1,0 +1,14 @@
+import { Row } from './Layout.js';
+import { Text } from './Text.js';
+import { spacing } from '../theme/tokens.js';
+
+export function SectionTitle({ title, trailing }) {
+  return (
+    <Row justify="space-between" style={{ marginTop: spacing.sm }}>
+      <Text role="heading" variant="overline" color="textSecondary">
+        {title}
+      </Text>
+      {trailing}
+    </Row>
+  );
+}

@@ -1,0 +1,21 @@
+import { Switch } from 'react-native';
+
+import { ListRow } from './ListRow.js';
+import { colors } from '../theme/tokens.js';
+
+const TRACK_COLORS = { false: colors.track, true: colors.accent };
+
+export function SwitchRow({ icon, title, subtitle, isOn, isDisabled, onChange }) {
+  const control = (
+    <Switch
+      aria-label={title}
+      value={isOn}
+      disabled={isDisabled}
+      onValueChange={onChange}
+      trackColor={TRACK_COLORS}
+      thumbColor={colors.textPrimary}
+      ios_backgroundColor={colors.track}
+    />
+  );
+  return <ListRow icon={icon} title={title} subtitle={subtitle} trailing={control} />;
+}

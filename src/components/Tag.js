@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon } from './Icon.js';
+import { Row } from './Layout.js';
+import { Text } from './Text.js';
+import { radii, spacing, tints } from '../theme/tokens.js';
+
+/** A read-only pill. `color` is a key of `tints`. */
+export function Tag({ label, icon, color = 'accent' }) {
+  return (
+    <Row gap="xs" style={[styles.tag, { backgroundColor: tints[color] }]}>
+      {icon && <Icon icon={icon} size={13} color={color} />}
+      <Text variant="captionStrong" color={color}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    flexShrink: 1,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,21 @@
+export const home = {
+  tabs: {
+    Coach: 'Trener',
+    Plans: 'Plany',
+    Progress: 'Postępy',
+  },
+  openSettings: 'Profil i ustawienia',
+  start: 'Zacznij',
+  dismiss: 'Zamknij',
+  useAnotherAccount: 'Użyj innego konta',
+  restoring: 'Pobieramy historię Twoich treningów…',
+  restoredCount: 'Pobieramy historię Twoich treningów. Pobrane wpisy: {{count}}…',
+  restoreFailed:
+    'Baulkline potrzebuje jednorazowo internetu, aby pobrać Twoje treningi na ten telefon.',
+  storageFull:
+    'Pamięć telefonu jest pełna, więc nie można zapisać nowych zmian. Zwolnij trochę miejsca. To, co już zapisano, jest bezpieczne.',
+  unreadableItems:
+    'Część danych w telefonie jest uszkodzona (wpisy: {{count}}). To, co było zsynchronizowane, pobieramy ponownie, a pozostałe zmiany są bezpieczne.',
+  failingWrites:
+    'Zmiany czekające na synchronizację: {{count}}. Są bezpieczne w telefonie, a my próbujemy dalej.',
+};

@@ -1,0 +1,4 @@
+export const settings = {
+  title: 'Ustawienia',
+  signOut: 'Wyloguj się',
+};

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
+export function useLanguage() {
+  return useTranslation().i18n.language;
+}
+
+/** Returns a function that gives the `{ language, timeZone }` of a callable's request. */
+export function useGetRequestLocale() {
+  const language = useLanguage();
+  return () => ({ language, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone });
+}
