@@ -1,0 +1,42 @@
+/** The stored format. Raising it needs a migration in `parseItem` and a test (docs/data.md). */
+export const FORMAT_VERSION = 1;
+
+function parseItem(text) {
+  try {
+    const { version, data } = JSON.parse(text);
+    return version === FORMAT_VERSION ? data : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Versioned JSON items in `storage` (the AsyncStorage API), under one account's key prefix. */
+export function createAccountStorage(storage, userId) {
+  const prefix = `baulkline/${userId}/`;
+
+  async function listStorageKeys() {
+    return (await storage.getAllKeys()).filter((storageKey) => storageKey.startsWith(prefix));
+  }
+
+  return {
+    /** Returns `[key, data]` pairs. `data` is undefined for an item that cannot be read. */
+    async readAll() {
+      const pairs = await storage.multiGet(await listStorageKeys());
+      return pairs.map(([storageKey, text]) => [storageKey.slice(prefix.length), parseItem(text)]);
+    },
+    write(pairs) {
+      return storage.multiSet(
+        pairs.map(([key, data]) => [
+          prefix + key,
+          JSON.stringify({ version: FORMAT_VERSION, data }),
+        ]),
+      );
+    },
+    remove(keys) {
+      return storage.multiRemove(keys.map((key) => prefix + key));
+    },
+    async clear() {
+      await storage.multiRemove(await listStorageKeys());
+    },
+  };
+}
