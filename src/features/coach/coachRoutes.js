@@ -1,0 +1,3 @@
+import { ConversationScreen } from './ConversationScreen.js';
+
+export const coachRoutes = { Conversation: ConversationScreen };

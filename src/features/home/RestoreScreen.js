@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { Button } from '../../components/Button.js';
+import { ErrorState } from '../../components/ErrorState.js';
+import { Column } from '../../components/Layout.js';
+import { Logo } from '../../components/Logo.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { useServices } from '../../services/ServicesContext.js';
+import { useSync } from '../../sync/SyncProvider.js';
+import { useSyncStatus } from '../../sync/useSyncStatus.js';
+import { colors } from '../../theme/tokens.js';
+
+/** Shown once for each account on a phone, while its history downloads. */
+export function RestoreScreen() {
+  const { t } = useTranslation();
+  const { auth } = useServices();
+  const { engine } = useSync();
+  const { pulledRecordCount, pullFailureReason } = useSyncStatus();
+
+  if (pullFailureReason) {
+    const isOffline = pullFailureReason === 'offline';
+    const message =
+      pullFailureReason === 'storage' ? t('home.storageFull') : t('home.restoreFailed');
+    return (
+      <Screen
+        footer={
+          <Button variant="link" label={t('home.useAnotherAccount')} onPress={auth.signOut} />
+        }
+      >
+        <ErrorState isOffline={isOffline} message={message} onRetry={() => engine.pullChanges()} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <Column gap="xl" justify="center" isFlexible>
+        <Logo />
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+        <Text aria-live="polite" color="textSecondary" isCentered>
+          {pulledRecordCount > 0
+            ? t('home.restoredCount', { count: pulledRecordCount })
+            : t('home.restoring')}
+        </Text>
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import { SessionLoggerScreen } from './SessionLoggerScreen.js';
+
+export const sessionRoutes = { SessionLogger: SessionLoggerScreen };

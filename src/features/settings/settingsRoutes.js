@@ -1,0 +1,3 @@
+import { SettingsScreen } from './SettingsScreen.js';
+
+export const settingsRoutes = { Settings: SettingsScreen };

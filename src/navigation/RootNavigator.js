@@ -1,0 +1,28 @@
+import { AccountNavigator } from './AccountNavigator.js';
+import { StackContainer } from './StackContainer.js';
+import { ScreenBackground } from '../components/ScreenBackground.js';
+import { authRoutes } from '../features/auth/authRoutes.js';
+import { useAuthState } from '../features/auth/useAuthState.js';
+import { VerifyEmailScreen } from '../features/auth/VerifyEmailScreen.js';
+import { QueryProvider } from '../services/QueryProvider.js';
+import { SyncProvider } from '../sync/SyncProvider.js';
+
+export function RootNavigator() {
+  const { isLoaded, account } = useAuthState();
+  if (!isLoaded) {
+    return <ScreenBackground />;
+  }
+  if (!account) {
+    return <StackContainer key="signed-out" routes={authRoutes} />;
+  }
+  if (!account.isEmailVerified) {
+    return <StackContainer key="unverified" routes={{ VerifyEmail: VerifyEmailScreen }} />;
+  }
+  return (
+    <SyncProvider key={account.userId} userId={account.userId} fallback={<ScreenBackground />}>
+      <QueryProvider>
+        <AccountNavigator />
+      </QueryProvider>
+    </SyncProvider>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '../components/Icon.js';
+import { Text } from '../components/Text.js';
+import { Touchable } from '../components/Touchable.js';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
+import { colors, fonts, MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
+
+/** Tabs are as wide as their labels need, so that five fit a 320-point screen unclipped. */
+export function TabBar({ tabs, state, navigation }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  if (useIsKeyboardVisible()) {
+    return null;
+  }
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? 'accent' : 'textSecondary';
+        const label = t(`home.tabs.${name}`);
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            label={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon icon={tabs[name].icon} size={24} color={color} />
+            <Text
+              color={color}
+              maxFontSizeMultiplier={1.15}
+              style={[styles.label, isSelected && styles.selectedLabel]}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  tab: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+  },
+  label: { fontSize: 11, lineHeight: 15 },
+  selectedLabel: { fontFamily: fonts.medium },
+});
