@@ -1,0 +1,44 @@
+import { createTestAccount } from './createTestAccount.js';
+import { createI18n } from '../../src/i18n/createI18n.js';
+
+/** What a player does in the browser preview. `t` gives the app's strings in `language`. */
+export function createBrowserApp(page, language) {
+  const { t } = createI18n(language);
+  const getControl = (name, role = 'button') =>
+    page.getByRole(role, { name, exact: true }).filter({ visible: true });
+  const press = (name, role) => getControl(name, role).last().click();
+  const typeInto = (label, text, index = 0) =>
+    page
+      .getByLabel(label, { exact: true })
+      .and(page.locator('input, textarea'))
+      .filter({ visible: true })
+      .nth(index)
+      .fill(text);
+
+  async function signIn({ email, password }) {
+    await page.goto('/');
+    await typeInto(t('auth.email'), email);
+    await typeInto(t('auth.password'), password);
+    await press(t('auth.signIn'));
+  }
+
+  return {
+    t,
+    language,
+    getControl,
+    press,
+    typeInto,
+    signIn,
+    getText: (text) => page.getByText(text).filter({ visible: true }).first(),
+    /** `name` is a route name, such as "Plans". */
+    openTab: (name) => press(t(`home.tabs.${name}`), 'tab'),
+
+    /** Creates an account from `accountOptions`, signs in and waits for Home. */
+    async openHome(accountOptions) {
+      const account = await createTestAccount(accountOptions);
+      await signIn(account);
+      await page.getByRole('tablist').waitFor();
+      return account;
+    },
+  };
+}
