@@ -1,1 +1,2 @@
 export * from './accountSchemas.js';
+export * from './userCollections.js';
