@@ -1,19 +1,51 @@
 const BACKGROUND_COLOR = '#0A0F1E';
 const APP_ID = 'app.baulkline';
 
-export default {
+const FIREBASE_VARIABLES = {
+  apiKey: 'FIREBASE_API_KEY',
+  projectId: 'FIREBASE_PROJECT_ID',
+  appId: 'FIREBASE_APP_ID',
+};
+
+function readFirebaseConfig() {
+  const missingNames = Object.values(FIREBASE_VARIABLES).filter((name) => !process.env[name]);
+  if (missingNames.length > 0) {
+    throw new Error(
+      `Missing Firebase configuration: ${missingNames.join(', ')}. See .env.example.`,
+    );
+  }
+  return Object.fromEntries(
+    Object.entries(FIREBASE_VARIABLES).map(([key, name]) => [key, process.env[name]]),
+  );
+}
+
+/** What the production app shares with the dev project, which needs no Firebase configuration. */
+export const appIdentity = {
   name: 'Baulkline',
   slug: 'baulkline',
   scheme: 'baulkline',
   version: '1.0.0',
-  platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
+};
+
+export default () => ({
+  ...appIdentity,
+  platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
+    // Backups would copy the signed-in session and the outbox to another phone.
+    allowBackup: false,
+    // Only the push token needs this file; reminders work without it.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -27,11 +59,5 @@ export default {
       { image: './assets/splash.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
     ],
   ],
-  extra: {
-    firebase: {
-      apiKey: process.env.FIREBASE_API_KEY,
-      projectId: process.env.FIREBASE_PROJECT_ID,
-      appId: process.env.FIREBASE_APP_ID,
-    },
-  },
-};
+  extra: { firebase: readFirebaseConfig() },
+});

@@ -47,7 +47,7 @@ export default defineConfig([
         {
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
-          groups: ['builtin', ['external', 'internal'], ['parent', 'sibling', 'index']],
+          groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
         },
       ],
       // These rules do not follow the "exports" conditions of packages; the build checks imports.
