@@ -1,6 +1,18 @@
 const BACKGROUND_COLOR = '#0A0F1E';
 const APP_ID = 'app.baulkline';
 
+const CALENDAR_PERMISSION_TEXTS = {
+  en: 'Baulkline adds the tournaments you choose to your calendar, and updates them if they move or are withdrawn.',
+  pl: 'Baulkline dodaje wybrane turnieje do Twojego kalendarza i aktualizuje je, gdy zmienią termin lub zostaną wycofane.',
+};
+
+function createLocale(language) {
+  const text = CALENDAR_PERMISSION_TEXTS[language];
+  return {
+    ios: { NSCalendarsUsageDescription: text, NSCalendarsFullAccessUsageDescription: text },
+  };
+}
+
 const FIREBASE_VARIABLES = {
   apiKey: 'FIREBASE_API_KEY',
   projectId: 'FIREBASE_PROJECT_ID',
@@ -52,7 +64,13 @@ export default () => ({
       backgroundColor: BACKGROUND_COLOR,
     },
   },
+  locales: { en: createLocale('en'), pl: createLocale('pl') },
   plugins: [
+    [
+      'expo-calendar',
+      { calendarPermission: CALENDAR_PERMISSION_TEXTS.en, remindersPermission: false },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#00D4FF' }],
     ['expo-localization', { supportedLocales: ['en', 'pl'] }],
     [
       'expo-splash-screen',

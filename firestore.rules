@@ -325,14 +325,21 @@ service cloud.firestore {
       return isId(data.tournamentId) && id == data.userId + '_' + data.tournamentId;
     }
 
+    function isDateRange(range) {
+      return range.size() == 2 && isDate(range.startDate) && isDate(range.endDate);
+    }
+
     // `tournament` is the player's copy of the listing, which opens offline.
+    // `previousDates` is optional, and set when the listing has moved.
     function isSavedTournament(id, data) {
-      return isRowOf(data, ['tournamentId', 'reminder', 'calendarEventId', 'tournament'])
+      return isRowOf(data, ['tournamentId', 'reminder', 'calendarEventId', 'tournament',
+          'previousDates'])
         && isKeyedByTournament(id, data)
         && data.reminder is bool
         && (data.calendarEventId == null || isText(data.calendarEventId, 1, 500))
         && data.tournament.keys().hasOnly(getListingFields())
-        && isListing(data.tournament);
+        && isListing(data.tournament)
+        && (!('previousDates' in data) || isDateRange(data.previousDates));
     }
 
     match /savedTournaments/{id} {

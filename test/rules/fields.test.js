@@ -85,6 +85,7 @@ const INVALID_VALUES = {
     tournamentId: ['another'],
     reminder: ['yes'],
     calendarEventId: [7],
+    previousDates: [{ startDate: '2020-11-14' }],
     tournament: [
       { ...LISTING, infoUrl: 'javascript:void(0)' },
       { ...LISTING, extra: 1 },
