@@ -6,7 +6,7 @@ export function createLibraryDrillFields(catalogDrill, language) {
     name: catalogDrill.text[language].name,
     description: catalogDrill.text[language].setup,
     category: catalogDrill.category,
-    targetAttempts: DEFAULT_TARGET_ATTEMPTS,
+    targetAttempts: catalogDrill.targetAttempts,
     catalogId: catalogDrill.id,
     balls: null,
   };

@@ -2,6 +2,7 @@
 // y runs from left to right.
 export const TABLE = { length: 3569, width: 1778, baulkLineX: 737, dRadius: 292 };
 export const BALL_DIAMETER = 52.5;
+export const BALL_RADIUS = BALL_DIAMETER / 2;
 
 export const BALL_POINTS = { red: 1, yellow: 2, green: 3, brown: 4, blue: 5, pink: 6, black: 7 };
 
@@ -22,3 +23,11 @@ export const POCKETS = {
   topLeft: { x: TABLE.length, y: 0 },
   topRight: { x: TABLE.length, y: TABLE.width },
 };
+
+/** Returns the nearest point to `{ x, y }` that is at least `margin` inside the cushions. */
+export function clampToTable({ x, y }, margin) {
+  return {
+    x: Math.min(Math.max(x, margin), TABLE.length - margin),
+    y: Math.min(Math.max(y, margin), TABLE.width - margin),
+  };
+}
