@@ -1,93 +1,90 @@
-import { addCalendarDays, countDaysBetween } from '@baulkline/domain';
-import { area, curveMonotoneX, line } from 'd3-shape';
-import { useId, useState } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { useFormat } from '../i18n/useFormat.js';
-import { colors, fonts } from '../theme/tokens.js';
+import { colors } from '../theme/tokens.js';
 
-const HEIGHT = 140;
-const MARGIN = { top: 10, right: 8, bottom: 26, left: 38 };
-const BASELINE_Y = HEIGHT - MARGIN.bottom;
-const LABEL_PROPS = { fill: colors.textSecondary, fontFamily: fonts.regular, fontSize: 11 };
-
-function createScales({ width, startDate, endDate, minimum, maximum }) {
-  const dayCount = Math.max(1, countDaysBetween(startDate, endDate));
-  const plotWidth = width - MARGIN.left - MARGIN.right;
-  return {
-    getX: (date) => MARGIN.left + (countDaysBetween(startDate, date) / dayCount) * plotWidth,
-    getY: (value) =>
-      BASELINE_Y - ((value - minimum) / (maximum - minimum)) * (BASELINE_Y - MARGIN.top),
-    middleDate: addCalendarDays(startDate, Math.round(dayCount / 2)),
-  };
-}
+import { ChartAxes } from './chart/ChartAxes.js';
+import {
+  BASELINE_Y,
+  CHART_HEIGHT,
+  CHART_MARGIN,
+  createScales,
+  findNearestDate,
+} from './chart/chartGeometry.js';
+import { ChartReadout } from './chart/ChartReadout.js';
+import { ChartSeries } from './chart/ChartSeries.js';
+import { useTouchX } from './chart/useTouchX.js';
 
 /**
  * Plots `series` on a time axis from `startDate` to `endDate`, and values from `minimum` to
- * `maximum`. A series is `{ name, color, points }`, with one `{ date, value }` a day in date order.
+ * `maximum`. A series is `{ name, label, color, isDashed, points }`, with one `{ date, value }` a
+ * day in date order. `formatValue` formats the axis, and `formatPointValue` the touched point.
  */
-export function LineChart({ series, description, formatValue = String, ...domain }) {
-  const gradientId = useId();
-  const { formatDate } = useFormat();
+export function LineChart({
+  series,
+  description,
+  formatValue = String,
+  formatPointValue = formatValue,
+  ...domain
+}) {
+  const { formatRelativeDate } = useFormat();
   const [width, setWidth] = useState(0);
-  const { getX, getY, middleDate } = createScales({ width, ...domain });
-  const toCoordinates = (points) => points.map(({ date, value }) => [getX(date), getY(value)]);
-  const dateLabels = { start: domain.startDate, middle: middleDate, end: domain.endDate };
+  const [touchX, responderProps] = useTouchX();
+  const scales = createScales({ width, ...domain });
+  const selectedDate = touchX === null ? null : findNearestDate(series, touchX, scales);
+  const getMarkedPoint = ({ points }) =>
+    selectedDate ? points.find((point) => point.date === selectedDate) : points.at(-1);
+
+  function describeSelection() {
+    const values = series.filter(getMarkedPoint).map((line) => {
+      const valueText = formatPointValue(getMarkedPoint(line).value);
+      return line.label ? `${line.label} ${valueText}` : valueText;
+    });
+    return [formatRelativeDate(selectedDate), ...values].join(' · ');
+  }
+
   return (
     <View
       accessible
       role="img"
       aria-label={description}
-      style={{ height: HEIGHT }}
+      style={styles.chart}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      {...responderProps}
     >
       {width > 0 && (
-        <Svg width={width} height={HEIGHT}>
-          <Defs>
-            <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-              <Stop offset={0} stopColor={colors.accent} stopOpacity={0.3} />
-              <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
-            </LinearGradient>
-          </Defs>
-          {[domain.minimum, (domain.minimum + domain.maximum) / 2, domain.maximum].map((value) => (
-            <G key={value}>
-              <Line
-                x1={MARGIN.left}
-                x2={width}
-                y1={getY(value)}
-                y2={getY(value)}
-                stroke={colors.track}
+        <View style={styles.content}>
+          <Svg width={width} height={CHART_HEIGHT}>
+            <ChartAxes domain={domain} scales={scales} width={width} formatValue={formatValue} />
+            {selectedDate !== null && (
+              <Path
+                d={`M${scales.getX(selectedDate)} ${CHART_MARGIN.top / 2}V${BASELINE_Y}`}
+                stroke={colors.textSecondary}
               />
-              <Text {...LABEL_PROPS} x={0} y={getY(value) + 4}>
-                {formatValue(value)}
-              </Text>
-            </G>
-          ))}
-          {Object.entries(dateLabels).map(([anchor, date]) => (
-            <Text key={anchor} {...LABEL_PROPS} x={getX(date)} y={HEIGHT - 4} textAnchor={anchor}>
-              {formatDate(date, 'short')}
-            </Text>
-          ))}
-          <Path
-            d={
-              area()
-                .y0(BASELINE_Y)
-                .y1(([, y]) => y)
-                .curve(curveMonotoneX)(toCoordinates(series[0].points)) ?? ''
-            }
-            fill={`url(#${gradientId})`}
-          />
-          {series.map(({ name, color = 'accent', points }) => (
-            <G key={name} stroke={colors[color]} strokeWidth={2}>
-              <Path d={line().curve(curveMonotoneX)(toCoordinates(points)) ?? ''} fill="none" />
-              {toCoordinates(points.slice(-1)).map(([x, y]) => (
-                <Circle key={x} cx={x} cy={y} r={4.5} fill={colors.background} />
-              ))}
-            </G>
-          ))}
-        </Svg>
+            )}
+            {series.map((line, index) => (
+              <ChartSeries
+                key={line.name}
+                series={line}
+                scales={scales}
+                markedPoint={getMarkedPoint(line)}
+                hasArea={index === 0}
+              />
+            ))}
+          </Svg>
+          {selectedDate !== null && (
+            <ChartReadout text={describeSelection()} fraction={scales.getX(selectedDate) / width} />
+          )}
+        </View>
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT },
+  // The outer view must be the touch target, because locationX is relative to the target.
+  content: { pointerEvents: 'none' },
+});

@@ -1,2 +1,11 @@
+export * from './buildProgressReport.js';
 export * from './calculateSuccessRate.js';
-export * from './summarizeSessions.js';
+export * from './drillProgress.js';
+export * from './groupSessionsByMonth.js';
+export * from './listDailyPoints.js';
+export {
+  filterSessionsByPeriod,
+  findWeakestCategory,
+  summarizeSessions,
+} from './summarizeSessions.js';
+export * from './weeklyPractice.js';

@@ -1,25 +1,42 @@
-import { addCalendarDays } from '../calendarDate.js';
 import { CATEGORIES } from '../constants.js';
+
 import { calculateSuccessRate } from './calculateSuccessRate.js';
+import { filterByPeriod, getPeriod } from './periods.js';
 
 /** Returns the sessions dated in the `dayCount` days that end on `endDate`, inclusive. */
 export function filterSessionsByPeriod(sessions, endDate, dayCount) {
-  const startDate = addCalendarDays(endDate, 1 - dayCount);
-  return sessions.filter((session) => session.date >= startDate && session.date <= endDate);
+  return filterByPeriod(sessions, getPeriod(endDate, dayCount));
+}
+
+export function sumField(records, field) {
+  return records.reduce((sum, record) => sum + record[field], 0);
+}
+
+/** Returns the mean of `field` to one decimal, or null for no records. */
+export function averageField(records, field) {
+  return records.length === 0
+    ? null
+    : Math.round((sumField(records, field) * 10) / records.length) / 10;
+}
+
+export function listResults(sessions) {
+  return sessions.flatMap((session) => session.results);
+}
+
+export function findHighestBreak(sessions) {
+  const breaks = sessions.map((session) => session.highestBreak).filter((value) => value !== null);
+  return breaks.length === 0 ? null : Math.max(...breaks);
 }
 
 /** Returns totals for logged sessions. A measure with no data is null. */
 export function summarizeSessions(sessions) {
-  const results = sessions.flatMap((session) => session.results);
-  const breaks = sessions.map((session) => session.highestBreak).filter((value) => value !== null);
-  const confidenceSum = sessions.reduce((sum, session) => sum + session.confidence, 0);
+  const results = listResults(sessions);
   return {
     sessionCount: sessions.length,
-    minutes: sessions.reduce((sum, session) => sum + session.minutes, 0),
+    minutes: sumField(sessions, 'minutes'),
     successRate: calculateSuccessRate(results),
-    highestBreak: breaks.length === 0 ? null : Math.max(...breaks),
-    averageConfidence:
-      sessions.length === 0 ? null : Math.round((confidenceSum * 10) / sessions.length) / 10,
+    highestBreak: findHighestBreak(sessions),
+    averageConfidence: averageField(sessions, 'confidence'),
     successRateByCategory: Object.fromEntries(
       CATEGORIES.map((category) => [
         category,
@@ -29,9 +46,11 @@ export function summarizeSessions(sessions) {
   };
 }
 
-/** Returns the category with the lowest rate, or null when fewer than two have attempts. */
+/** Returns the category with the lowest rate, or null when no practised category is higher. */
 export function findWeakestCategory(successRateByCategory) {
-  const practised = CATEGORIES.filter((category) => successRateByCategory[category] !== null);
-  practised.sort((first, second) => successRateByCategory[first] - successRateByCategory[second]);
-  return practised.length < 2 ? null : practised[0];
+  const rates = Object.values(successRateByCategory).filter((rate) => rate !== null);
+  const lowestRate = Math.min(...rates);
+  return rates.some((rate) => rate > lowestRate)
+    ? CATEGORIES.find((category) => successRateByCategory[category] === lowestRate)
+    : null;
 }

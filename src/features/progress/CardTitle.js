@@ -1,0 +1,9 @@
+import { Text } from '../../components/Text.js';
+
+export function CardTitle({ title }) {
+  return (
+    <Text role="heading" variant="overline" color="textSecondary">
+      {title}
+    </Text>
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState.js';
+
+import { useLogSessionAction } from './useLogSessionAction.js';
+
+export function NoSessionsState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      title={t('progress.emptyTitle')}
+      message={t('progress.emptyMessage')}
+      action={useLogSessionAction()}
+    />
+  );
+}

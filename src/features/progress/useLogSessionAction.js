@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+/** Returns the props of the Button that starts free practice. */
+export function useLogSessionAction() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return {
+    label: t('progress.logSession'),
+    icon: Plus,
+    onPress: () => navigation.navigate('SessionLogger'),
+  };
+}
