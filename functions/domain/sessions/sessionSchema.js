@@ -27,6 +27,12 @@ const resultFormSchema = v.pipe(
   ),
 );
 
+/** Returns the numeric `{ attempts, successes }` of a form result, or null when it is invalid. */
+export function parseResultCounts(formResult) {
+  const { success, output } = v.safeParse(resultFormSchema, formResult);
+  return success ? { attempts: output.attempts, successes: output.successes } : null;
+}
+
 // An empty field means that no break was recorded, which differs from a break of 0.
 const highestBreakTextSchema = v.pipe(
   v.string(),
@@ -35,13 +41,24 @@ const highestBreakTextSchema = v.pipe(
 );
 
 /** Parses the logger's text fields into the stored fields of a logged session. */
-export function createSessionFormSchema(today) {
+export function createSessionFormSchema(maxDate) {
   return v.object({
-    date: v.pipe(calendarDateSchema, v.maxValue(today)),
+    date: v.pipe(calendarDateSchema, v.maxValue(maxDate)),
     minutes: createIntegerTextSchema(1, MAX_SESSION_MINUTES),
-    results: v.pipe(v.array(resultFormSchema), v.maxLength(MAX_SESSION_DRILLS)),
+    results: v.pipe(
+      v.array(resultFormSchema),
+      v.maxLength(MAX_SESSION_DRILLS),
+      // A drill without attempts was not played, so it is not a result.
+      v.filterItems((result) => result.attempts > 0),
+    ),
     highestBreak: highestBreakTextSchema,
     confidence: createIntegerSchema(1, 10),
     notes: createTextSchema(0, MAX_NOTES_LENGTH),
   });
 }
+
+/** The fields of a drill that is created from the logger. */
+export const loggerDrillSchema = v.object({
+  name: createTextSchema(1, MAX_NAME_LENGTH),
+  category: v.picklist(CATEGORIES),
+});

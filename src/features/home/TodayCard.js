@@ -10,35 +10,64 @@ import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/tokens.js';
 import { useActivePlan } from '../plans/usePlans.js';
+import { useDraftSummary } from '../sessions/useDraftSummary.js';
+import { useSessionTitle } from '../sessions/useSessionTitle.js';
 
-export function TodayCard() {
-  const { t } = useTranslation();
-  const { formatMinutes } = useFormat();
+function SessionPrompt({ overline, color, title, actionLabel, loggerParams }) {
   const navigation = useNavigation();
-  const today = useToday();
-  const plan = useActivePlan();
-  const session = plan?.sessions.find(
-    ({ dayIndex, status }) =>
-      status === 'pending' && getPlanDayDate(plan.startDate, dayIndex) === today,
-  );
-  if (!session) {
-    return null;
-  }
   return (
     <Card style={{ paddingVertical: spacing.sm, paddingRight: spacing.sm }}>
       <Row>
         <Column gap="none" isFlexible>
-          <Text variant="overline" color="accent">
-            {t('common.today')} · {formatMinutes(session.minutes)}
+          <Text variant="overline" color={color}>
+            {overline}
           </Text>
-          <Text variant="strong">{session.title}</Text>
+          <Text variant="strong">{title}</Text>
         </Column>
         <Button
           isCompact
-          label={t('home.start')}
-          onPress={() => navigation.navigate('SessionLogger', { plannedSessionId: session.id })}
+          label={actionLabel}
+          onPress={() => navigation.navigate('SessionLogger', loggerParams)}
         />
       </Row>
     </Card>
+  );
+}
+
+/** Offers the unfinished session, if there is one, and today's planned session. */
+export function TodayCard() {
+  const { t } = useTranslation();
+  const { formatMinutes, formatRelativeDate } = useFormat();
+  const today = useToday();
+  const plan = useActivePlan();
+  const draft = useDraftSummary();
+  const draftTitle = useSessionTitle(draft?.plannedSessionId);
+  const plannedSession = plan?.sessions.find(
+    ({ id, dayIndex, status }) =>
+      status === 'pending' &&
+      id !== draft?.plannedSessionId &&
+      getPlanDayDate(plan.startDate, dayIndex) === today,
+  );
+  return (
+    <>
+      {draft && (
+        <SessionPrompt
+          overline={`${t('sessions.draft.label')} · ${formatRelativeDate(draft.date)}`}
+          color="warning"
+          title={draftTitle}
+          actionLabel={t('sessions.draft.resume')}
+          loggerParams={{ draftId: draft.id }}
+        />
+      )}
+      {plannedSession && (
+        <SessionPrompt
+          overline={`${t('common.today')} · ${formatMinutes(plannedSession.minutes)}`}
+          color="accent"
+          title={plannedSession.title}
+          actionLabel={t('home.start')}
+          loggerParams={{ plannedSessionId: plannedSession.id }}
+        />
+      )}
+    </>
   );
 }

@@ -1,0 +1,19 @@
+import { calculateSuccessRate } from '../progress/calculateSuccessRate.js';
+
+/** Whether `session` holds the highest break of `sessions`. A tie goes to the earlier record. */
+export function isPersonalBestBreak(session, sessions) {
+  const isBeatenBy = (other) =>
+    other.highestBreak > session.highestBreak ||
+    (other.highestBreak === session.highestBreak && other.createdAt < session.createdAt);
+  return (
+    session.highestBreak > 0 &&
+    !sessions.some((other) => other.id !== session.id && isBeatenBy(other))
+  );
+}
+
+/** Returns the rate of `drillId` in the first of `sessions` (newest first) to play it, or null. */
+export function findLastDrillRate(sessions, drillId) {
+  const isPlayed = (result) => result.drillId === drillId && result.attempts > 0;
+  const session = sessions.find(({ results }) => results.some(isPlayed));
+  return session ? calculateSuccessRate(session.results.filter(isPlayed)) : null;
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+
+import { useIsMotionReduced } from '../../../hooks/useIsMotionReduced.js';
+
+import { DrillSearch } from './DrillSearch.js';
+import { NewDrillForm } from './NewDrillForm.js';
+
+/** Covers the logger while a drill is chosen or created. `results` are the session's so far. */
+export function DrillPicker({ results, onSelect, onClose }) {
+  const { t } = useTranslation();
+  const isMotionReduced = useIsMotionReduced();
+  const [query, setQuery] = useState('');
+  const [isCreating, setIsCreating] = useState(false);
+  const showSearch = () => setIsCreating(false);
+
+  function selectDrill(drill) {
+    onSelect(drill);
+    onClose();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('sessions.addDrill')}
+      animationType={isMotionReduced ? 'none' : 'slide'}
+      onRequestClose={isCreating ? showSearch : onClose}
+    >
+      {isCreating ? (
+        <NewDrillForm initialName={query.trim()} onCreate={selectDrill} onBack={showSearch} />
+      ) : (
+        <DrillSearch
+          query={query}
+          addedDrillIds={results.map((result) => result.drillId)}
+          onChangeQuery={setQuery}
+          onSelect={selectDrill}
+          onCreate={() => setIsCreating(true)}
+          onClose={onClose}
+        />
+      )}
+    </Modal>
+  );
+}

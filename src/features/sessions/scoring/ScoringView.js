@@ -1,0 +1,102 @@
+import {
+  canRecordShot,
+  finishScoring,
+  MAX_DRILL_ATTEMPTS,
+  MAX_SESSION_DRILLS,
+  parseResultCounts,
+  recordShot,
+  startScoringDrill,
+  undoLastShot,
+  updateFormResult,
+} from '@baulkline/domain';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/Banner.js';
+import { Screen } from '../../../components/Screen.js';
+import { playHaptic } from '../../../services/haptics.js';
+import { DrillPicker } from '../picker/DrillPicker.js';
+import { useGetResultDrill } from '../useGetResultDrill.js';
+
+import { DrillInstructions } from './DrillInstructions.js';
+import { Scoreboard } from './Scoreboard.js';
+import { ScoringActions } from './ScoringActions.js';
+import { ScoringHeader } from './ScoringHeader.js';
+import { ShotButtons } from './ShotButtons.js';
+
+// Releasing the lock rejects when it was never granted.
+const KEEP_AWAKE_OPTIONS = { suppressDeactivateWarnings: true };
+
+/** Scores one drill, one tap an attempt. Only the instructions scroll; the controls stay fixed. */
+export function ScoringView({ draft, updateDraft, updateValues, selectResult }) {
+  useKeepAwake(undefined, KEEP_AWAKE_OPTIONS);
+  const { t } = useTranslation();
+  const getResultDrill = useGetResultDrill();
+  const scrollRef = useRef(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { scoringIndex, values } = draft;
+  const result = values.results[scoringIndex];
+  const counts = parseResultCounts(result);
+  const isLastDrill = scoringIndex === values.results.length - 1;
+  const showForm = () => updateDraft(finishScoring);
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [scoringIndex]);
+
+  const scoreShot = useCallback(
+    (isSuccess) => {
+      playHaptic(isSuccess ? 'light' : 'heavy');
+      updateValues((current) =>
+        updateFormResult(current, scoringIndex, (previous) => recordShot(previous, isSuccess)),
+      );
+    },
+    [scoringIndex, updateValues],
+  );
+
+  function undoShot() {
+    playHaptic('selection');
+    updateValues((current) => updateFormResult(current, scoringIndex, undoLastShot));
+  }
+
+  const notice = counts
+    ? { message: t('sessions.scoring.attemptLimit', { count: MAX_DRILL_ATTEMPTS }) }
+    : {
+        message: t('sessions.scoring.invalidTotals'),
+        action: { label: t('sessions.scoring.fixTotals'), onPress: showForm },
+      };
+  const footer = (
+    <>
+      {counts && <Scoreboard result={result} counts={counts} />}
+      {canRecordShot(result) ? <ShotButtons onShot={scoreShot} /> : <Banner {...notice} />}
+      <ScoringActions
+        canUndo={result.shots.length > 0}
+        canAddDrill={values.results.length < MAX_SESSION_DRILLS}
+        isLastDrill={isLastDrill}
+        onUndo={undoShot}
+        onAddDrill={() => setIsPickerOpen(true)}
+        onNext={isLastDrill ? showForm : () => selectResult(scoringIndex + 1)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <Screen
+        header={<ScoringHeader draft={draft} onSelectResult={selectResult} onFinish={showForm} />}
+        footer={footer}
+        scrollRef={scrollRef}
+      >
+        <DrillInstructions drill={getResultDrill(result)} />
+      </Screen>
+      {isPickerOpen && (
+        <DrillPicker
+          results={values.results}
+          onSelect={(drill) => updateDraft((current) => startScoringDrill(current, drill))}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii } from '../../../theme/tokens.js';
+
+const MAX_VISIBLE_COUNT = 20;
+
+function getOutcomeStyle(isSuccess) {
+  if (isSuccess === undefined) {
+    return styles.remaining;
+  }
+  return isSuccess ? styles.success : styles.miss;
+}
+
+/** The latest `outcomes` as filled (success) and hollow (miss) dots, then the attempts to come. */
+export function ShotIndicators({ outcomes, targetAttempts }) {
+  const visibleOutcomes = outcomes.slice(-MAX_VISIBLE_COUNT);
+  const dotCount = Math.min(MAX_VISIBLE_COUNT, Math.max(targetAttempts, outcomes.length));
+  return (
+    <View aria-hidden style={styles.row}>
+      {Array.from({ length: dotCount }, (_, index) => (
+        <View key={index} style={[styles.dot, getOutcomeStyle(visibleOutcomes[index])]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { height: 16, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  dot: { flex: 1, maxWidth: 16, aspectRatio: 1, borderRadius: radii.pill },
+  success: { backgroundColor: colors.success },
+  miss: { borderWidth: 2, borderColor: colors.danger },
+  remaining: { backgroundColor: colors.track },
+});

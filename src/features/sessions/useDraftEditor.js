@@ -1,0 +1,60 @@
+import { isDraftEmpty, recordDraftActivity } from '@baulkline/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../components/ToastProvider.js';
+import { useOnForeground } from '../../hooks/useOnForeground.js';
+import { useSync } from '../../sync/SyncProvider.js';
+
+import { SESSION_DRAFT_NAME } from './useDraftSummary.js';
+
+/** Holds the open draft, and stores each version of it that is not empty. */
+export function useDraftEditor(initialDraft) {
+  const { t } = useTranslation();
+  const { store } = useSync();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [draft, setDraft] = useState(initialDraft);
+
+  useEffect(() => {
+    store.setValue(SESSION_DRAFT_NAME, isDraftEmpty(draft) ? undefined : draft);
+  }, [draft, store]);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (store.getValue(SESSION_DRAFT_NAME)) {
+          showToast({ message: t('sessions.draft.kept') });
+        }
+      }),
+    [navigation, showToast, store, t],
+  );
+
+  const updateDraft = useCallback((update) => {
+    const nowMs = Date.now();
+    setDraft((current) => update(recordDraftActivity(current, nowMs)));
+  }, []);
+
+  const updateValues = useCallback(
+    (update) => updateDraft((current) => ({ ...current, values: update(current.values) })),
+    [updateDraft],
+  );
+
+  const selectResult = useCallback(
+    (scoringIndex) => updateDraft((current) => ({ ...current, scoringIndex })),
+    [updateDraft],
+  );
+
+  // The timer stops after a long gap without activity, and would otherwise wait for a tap.
+  useOnForeground(() => updateDraft((current) => current));
+
+  function removeDraftAndClose() {
+    store.setValue(SESSION_DRAFT_NAME, undefined);
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return { draft, updateDraft, updateValues, selectResult, removeDraftAndClose };
+}

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRecord } from '../../sync/useRecords.js';
+
+/** Returns the planned session's title, or the title of free practice when there is none. */
+export function useSessionTitle(plannedSessionId) {
+  const { t } = useTranslation();
+  return useRecord('plannedSessions', plannedSessionId)?.title ?? t('sessions.freePractice');
+}
