@@ -6,19 +6,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useToday } from '../hooks/useToday.js';
+import { useFormat } from '../i18n/useFormat.js';
+
 import { CalendarGrid } from './CalendarGrid.js';
 import { DayCircle } from './DayCircle.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
-import { useToday } from '../hooks/useToday.js';
-import { useFormat } from '../i18n/useFormat.js';
 
 // Six weeks and the weekday row, so that the arrows stay in place between months.
 const GRID_STYLE = { minHeight: 282 };
 
-/** A month of calendar dates. `value`, `minDate` and `maxDate` are optional. */
-export function DatePicker({ value, minDate, maxDate, onChange }) {
+/** A month of calendar dates. Every date is optional; `endValue` selects the range from `value`. */
+export function DatePicker({ value, endValue, minDate, maxDate, onChange }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const today = useToday();
@@ -51,7 +52,7 @@ export function DatePicker({ value, minDate, maxDate, onChange }) {
               date={date}
               label={formatDate(date, 'weekdayLong')}
               variant={date === today ? 'outlined' : 'plain'}
-              isSelected={date === value}
+              isSelected={date === value || (Boolean(endValue) && date > value && date <= endValue)}
               isDisabled={isOutOfRange(date)}
               onPress={() => onChange(date)}
             />
