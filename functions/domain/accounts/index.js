@@ -1,2 +1,3 @@
 export * from './accountSchemas.js';
+export * from './inferCityCountry.js';
 export * from './userCollections.js';

@@ -1,53 +1,62 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAuthState } from './useAuthState.js';
+import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { FieldError } from '../../components/FieldError.js';
 import { Screen } from '../../components/Screen.js';
 import { useToast } from '../../components/ToastProvider.js';
-import { useToastAction } from '../../components/useToastAction.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useFailureMessage } from '../../i18n/useFailureMessage.js';
 import { useLanguage } from '../../i18n/useLocale.js';
 import { useServices } from '../../services/ServicesContext.js';
 
-const POLL_INTERVAL_MS = 2000;
+import { ResendButton } from './ResendButton.js';
+import { useAccountPolling } from './useAccountPolling.js';
+import { useAuthState } from './useAuthState.js';
+
+const RESEND_INTERVAL_MS = 60_000;
 
 export function VerifyEmailScreen() {
   const { t } = useTranslation();
   const { auth } = useServices();
   const { account } = useAuthState();
   const language = useLanguage();
+  const isOnline = useIsOnline();
   const showToast = useToast();
-  const resend = useToastAction(async () => {
+  const getFailureMessage = useFailureMessage('auth');
+  const [resendAtMs, setResendAtMs] = useState(0);
+  const resend = useAsyncAction(async () => {
     await auth.sendVerificationEmail(language);
+    setResendAtMs(Date.now() + RESEND_INTERVAL_MS);
     showToast({ message: t('auth.verificationSent') });
-  }, 'auth');
+  });
+  useAccountPolling();
 
-  useEffect(() => {
-    // A failed poll is followed by the next one.
-    const intervalId = setInterval(
-      () => auth.refreshVerification().catch(() => {}),
-      POLL_INTERVAL_MS,
-    );
-    return () => clearInterval(intervalId);
-  }, [auth]);
-
+  const footer = (
+    <>
+      <FieldError message={getFailureMessage(resend.error)} />
+      <ResendButton
+        key={resendAtMs}
+        resendAtMs={resendAtMs}
+        variant="secondary"
+        isLoading={resend.isPending}
+        onPress={resend.run}
+      />
+      <Button variant="link" label={t('home.useAnotherAccount')} onPress={auth.signOut} />
+    </>
+  );
   return (
-    <Screen
-      footer={<Button variant="link" label={t('home.useAnotherAccount')} onPress={auth.signOut} />}
-    >
+    <Screen footer={footer}>
       <EmptyState
         icon={MailCheck}
         title={t('auth.verifyTitle')}
-        message={t('auth.verifyMessage', { email: account?.email })}
-        action={{
-          label: t('auth.resend'),
-          variant: 'secondary',
-          isLoading: resend.isPending,
-          onPress: resend.run,
-        }}
+        message={t('auth.verifyMessage', { email: account.email })}
       />
+      <Banner message={t(isOnline ? 'auth.unconfirmed' : 'auth.verifyOffline')} />
     </Screen>
   );
 }

@@ -2,7 +2,10 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../services/ServicesContext.js';
 
-/** Returns `{ isLoaded, account }`; `account` is `{ userId, email, isEmailVerified }` or null. */
+/**
+ * Returns `{ isLoaded, account, hasSignInExpired }`. `account` is
+ * `{ userId, email, isEmailVerified, hasPassword }`, or null when signed out.
+ */
 export function useAuthState() {
   return useStore(useServices().auth.state);
 }

@@ -1,31 +1,74 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Target from 'lucide-react-native/icons/target';
+import Constants from 'expo-constants';
+import Info from 'lucide-react-native/icons/info';
+import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
-import { useServices } from '../../services/ServicesContext.js';
-import { useProfile } from '../../sync/useRecords.js';
-import { Avatar } from '../home/Avatar.js';
+import { SectionTitle } from '../../components/SectionTitle.js';
+import { useSignOut } from '../auth/useSignOut.js';
+import { ReminderSettings } from '../tournaments/ReminderSettings.js';
 
-export function SettingsScreen() {
+import { AccountCard } from './AccountCard.js';
+import { ExportDataRow } from './ExportDataRow.js';
+import { PreferencesCard } from './PreferencesCard.js';
+import { ProfileCard } from './ProfileCard.js';
+import { SyncStatusRow } from './SyncStatusRow.js';
+
+export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { auth } = useServices();
-  const profile = useProfile();
+  const signOut = useSignOut();
   return (
     <Screen title={t('settings.title')}>
+      <ProfileCard />
+
+      <SectionTitle title={t('settings.sections.account')} />
+      <AccountCard />
+
+      <SectionTitle title={t('settings.sections.notifications')} />
+      <ReminderSettings />
+
+      <SectionTitle title={t('settings.sections.preferences')} />
+      <PreferencesCard />
+
+      <SectionTitle title={t('settings.sections.data')} />
       <Card isList>
-        <ListRow leading={<Avatar name={profile.displayName} />} title={profile.displayName} />
-        <ListRow icon={Target} title={t(`common.levels.${profile.level}`)} />
+        <SyncStatusRow />
+        <ExportDataRow />
         <ListRow
-          icon={MapPin}
-          title={profile.city}
-          subtitle={t(`common.countries.${profile.country}`)}
+          icon={UserRoundX}
+          title={t('settings.deletion.title')}
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Card>
-      <Button variant="secondary" label={t('settings.signOut')} onPress={auth.signOut} />
+
+      <SectionTitle title={t('settings.sections.about')} />
+      <Card isList>
+        <ListRow
+          icon={ShieldCheck}
+          title={t('settings.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          icon={Info}
+          title={t('settings.credits.title')}
+          subtitle={t('settings.version', { version: Constants.expoConfig?.version })}
+          onPress={() => navigation.navigate('Credits')}
+        />
+      </Card>
+
+      <Button
+        variant="secondary"
+        icon={LogOut}
+        label={t('settings.signOut')}
+        isLoading={signOut.isPending}
+        onPress={signOut.run}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,30 @@
+import { emailCodeRequestSchema, verifyCodeRequestSchema } from '@baulkline/domain';
+import * as v from 'valibot';
+
+import { defineCallable } from '../defineCallable.js';
+
+import { deleteAccount } from './deleteAccount.js';
+import { sendEmailCode } from './sendEmailCode.js';
+import { verifyEmailCode } from './verifyEmailCode.js';
+
+export function createAccountFunctions(dependencies) {
+  return {
+    emailCode: defineCallable(
+      {
+        schema: emailCodeRequestSchema,
+        handler: sendEmailCode,
+        isPublic: true,
+        secrets: dependencies.secrets.mailer,
+      },
+      dependencies,
+    ),
+    verifyCode: defineCallable(
+      { schema: verifyCodeRequestSchema, handler: verifyEmailCode, isPublic: true },
+      dependencies,
+    ),
+    deleteAccount: defineCallable(
+      { schema: v.object({}), handler: deleteAccount, timeoutSeconds: 300 },
+      dependencies,
+    ),
+  };
+}
