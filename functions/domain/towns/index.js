@@ -1,1 +1,2 @@
+export * from './calculateTownDistance.js';
 export * from './towns.js';

@@ -1,23 +1,24 @@
 import { normalizeSearchText } from '../normalizeSearchText.js';
+
 import { TOWN_ROWS } from './townRows.js';
 
 /** Other names of a town, by the normalized name in TOWN_ROWS. */
-const ALIASES = {
-  warszawa: ['warsaw', 'wawa'],
-  krakow: ['cracow'],
-  'gorzow wielkopolski': ['gorzow', 'gorzow wlkp'],
-  'ostrow wielkopolski': ['ostrow wlkp'],
-  'piotrkow trybunalski': ['piotrkow'],
-  'bielsko biala': ['bielsko'],
-  london: ['londyn'],
-  edinburgh: ['edynburg'],
-  cardiff: ['caerdydd'],
-  swansea: ['abertawe'],
-  derry: ['londonderry'],
-  'kingston upon hull': ['hull'],
-  'newcastle upon tyne': ['newcastle'],
-  'stoke on trent': ['stoke'],
-};
+const ALIASES = new Map([
+  ['warszawa', ['warsaw', 'wawa']],
+  ['krakow', ['cracow']],
+  ['gorzow wielkopolski', ['gorzow', 'gorzow wlkp']],
+  ['ostrow wielkopolski', ['ostrow wlkp']],
+  ['piotrkow trybunalski', ['piotrkow']],
+  ['bielsko biala', ['bielsko']],
+  ['london', ['londyn']],
+  ['edinburgh', ['edynburg']],
+  ['cardiff', ['caerdydd']],
+  ['swansea', ['abertawe']],
+  ['derry', ['londonderry']],
+  ['kingston upon hull', ['hull']],
+  ['newcastle upon tyne', ['newcastle']],
+  ['stoke on trent', ['stoke']],
+]);
 
 let townIndex = null;
 
@@ -28,7 +29,7 @@ function getTownIndex() {
       const [name, country, latitude, longitude] = row.split(',');
       const key = normalizeSearchText(name);
       const town = { name, country, latitude: Number(latitude), longitude: Number(longitude) };
-      return { town, keys: [key, ...(ALIASES[key] ?? [])] };
+      return { town, keys: [key, ...(ALIASES.get(key) ?? [])] };
     });
     const townsByKey = new Map();
     // The reverse order lets the most populous town keep a shared key.
@@ -55,4 +56,10 @@ export function suggestTowns(text, maxCount) {
     .entries.filter(({ keys }) => keys.some((key) => key.startsWith(prefix)))
     .slice(0, maxCount)
     .map(({ town }) => town);
+}
+
+/** Returns every normalized name of a town, its main name first. An unknown town has one. */
+export function listTownNames(name, country) {
+  const key = normalizeSearchText(findTown(name, country)?.name ?? name);
+  return [key, ...(ALIASES.get(key) ?? [])];
 }

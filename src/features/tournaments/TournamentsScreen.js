@@ -1,0 +1,50 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card.js';
+import { ListRow } from '../../components/ListRow.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { useProfile } from '../../sync/useRecords.js';
+import { TabNotices, TabScreen } from '../home/TabScreen.js';
+
+import { SavedTournamentList } from './saved/SavedTournamentList.js';
+import { TournamentSearch } from './search/TournamentSearch.js';
+
+const VIEWS = ['find', 'saved'];
+
+export function TournamentsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { isEditor } = useProfile();
+  const [view, setView] = useState('find');
+
+  const header = (
+    <>
+      <TabNotices />
+      {isEditor && (
+        <Card isList>
+          <ListRow
+            icon={ClipboardList}
+            label={t('tournaments.myListings')}
+            title={t('tournaments.myListings')}
+            subtitle={t('tournaments.myListingsHint')}
+            onPress={() => navigation.navigate('MyListings')}
+          />
+        </Card>
+      )}
+      <SegmentedControl
+        label={t('tournaments.views.label')}
+        options={VIEWS.map((value) => ({ value, label: t(`tournaments.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+    </>
+  );
+
+  return (
+    <TabScreen title={t('tournaments.title')} isScrollable={false}>
+      <TournamentSearch header={header} isVisible={view === 'find'} />
+      {view === 'saved' && <SavedTournamentList header={header} onFind={() => setView('find')} />}
+    </TabScreen>
+  );
+}

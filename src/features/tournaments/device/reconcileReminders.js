@@ -1,0 +1,40 @@
+import { formatTournamentLocation, getReminderTime } from '@baulkline/domain';
+
+function createNotification({ id, tournamentId, tournament }, t) {
+  return {
+    id,
+    tournamentId,
+    at: getReminderTime(tournament),
+    title: t('tournaments.reminder.notificationTitle', { name: tournament.name }),
+    body: t('tournaments.reminder.notificationBody', {
+      location: formatTournamentLocation(tournament),
+    }),
+    channelName: t('tournaments.reminder.settingsTitle'),
+  };
+}
+
+function includesNotification(notifications, notification) {
+  return notifications.some((candidate) =>
+    ['id', 'at', 'title', 'body'].every((field) => candidate[field] === notification[field]),
+  );
+}
+
+/**
+ * Makes the phone's scheduled notifications equal to one for each of the saved `records`. Any
+ * other is cancelled, including those of a previous account. A second run changes nothing.
+ */
+export async function reconcileReminders({ push, records, isGranted, t }) {
+  const expected = records.map((record) => createNotification(record, t));
+  const scheduled = await push.listScheduled();
+  for (const notification of scheduled) {
+    if (!includesNotification(expected, notification)) {
+      await push.cancel(notification.id);
+    }
+  }
+  for (const notification of expected) {
+    if (isGranted && !includesNotification(scheduled, notification)) {
+      const { at, title, ...details } = notification;
+      await push.schedule(at, title, details);
+    }
+  }
+}
