@@ -139,6 +139,6 @@ export const BREAK_BUILDING_DRILLS = [
     targetAttempts: 3,
     targetRate: 0.4,
     harderDrillId: null,
-    layout: createOpeningLayout(tLineUp, 9, { cutAngle: -25, stroke: 'plain', rollLength: 280 }),
+    layout: createOpeningLayout(tLineUp, 9, { cutAngle: -6, stroke: 'follow', rollLength: 250 }),
   },
 ];

@@ -1,0 +1,43 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconBadge } from '../../components/IconBadge.js';
+import { Column } from '../../components/Layout.js';
+import { TableDiagram } from '../../components/TableDiagram.js';
+import { Touchable } from '../../components/Touchable.js';
+import { spacing } from '../../theme/tokens.js';
+
+import { describeBalls } from './describeDrill.js';
+import { DiagramLegend } from './DiagramLegend.js';
+import { TableModal } from './TableModal.js';
+
+/** The diagram of a `drill` that has a layout. A tap shows it upright on the full screen. */
+export function DrillDiagram({ drill: { name, layout } }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <Touchable label={t('drills.diagram.expand')} onPress={() => setIsExpanded(true)}>
+        <TableDiagram layout={layout} />
+        <View style={styles.badge}>
+          <IconBadge icon={Maximize2} color="textPrimary" size={30} />
+        </View>
+      </Touchable>
+      {isExpanded && (
+        <TableModal title={name} onClose={() => setIsExpanded(false)}>
+          <Column isFlexible style={styles.fullScreen}>
+            <TableDiagram layout={layout} description={describeBalls(t, layout.balls)} isUpright />
+            <DiagramLegend layout={layout} />
+          </Column>
+        </TableModal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', left: '7%', bottom: -spacing.xs },
+  fullScreen: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

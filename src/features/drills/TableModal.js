@@ -1,0 +1,38 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+
+import { Screen } from '../../components/Screen.js';
+import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced.js';
+
+/**
+ * A full screen for an upright table, shown while mounted. It is a modal and not a route, so that
+ * neither a scroll view nor the back swipe competes with dragging a ball.
+ */
+export function TableModal({ title, headerTrailing, footer, onClose, children }) {
+  const { t } = useTranslation();
+  const header = (
+    <ScreenHeader
+      title={title}
+      trailing={headerTrailing}
+      backIcon={X}
+      backLabel={t('common.close')}
+      onBack={onClose}
+    />
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={useIsMotionReduced() ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <Screen header={header} footer={footer} isScrollable={false}>
+        {children}
+      </Screen>
+    </Modal>
+  );
+}
