@@ -1,40 +1,67 @@
-import { addCalendarDays, allocateDrills, DRILL_CATALOG, listSessionDays } from '@baulkline/domain';
+import {
+  addCalendarDays,
+  allocateDrills,
+  findCatalogDrill,
+  getPlanDayDate,
+  listSessionDays,
+} from '@baulkline/domain';
 
-const LENGTH_DAYS = 28;
-const SESSIONS_PER_WEEK = 3;
 const SESSION_MINUTES = 45;
-const FOCUS = ['longgame', 'breakbuilding'];
-const TODAY_DAY_INDEX = 10;
+const ROUTINES = [
+  {
+    title: 'Long pots and colours',
+    drillIds: ['black-off-the-spot', 'straight-long-blue', 'clear-the-colours'],
+  },
+  {
+    title: 'Long reds and the line-up',
+    drillIds: ['soft-screw', 'long-straight-reds', 'line-up'],
+  },
+  {
+    title: 'Getting in and scoring',
+    drillIds: ['blue-to-pink', 'angled-long-red', 'three-reds-and-colours'],
+  },
+];
+
+/** Returns `{ plan, plannedSessions }` with every session pending. `fields` override the plan's. */
+export function createPlanWithSessions(fields) {
+  const plan = {
+    title: 'Long pots and break building',
+    lengthDays: 28,
+    targetDate: null,
+    sessionsPerWeek: 3,
+    focus: ['longgame', 'breakbuilding'],
+    status: 'active',
+    ...fields,
+  };
+  const plannedSessions = listSessionDays(plan.lengthDays, plan.sessionsPerWeek).map(
+    (dayIndex, index) => {
+      const { title, drillIds } = ROUTINES[index % ROUTINES.length];
+      return {
+        id: `${plan.id}-${dayIndex}`,
+        planId: plan.id,
+        dayIndex,
+        title,
+        minutes: SESSION_MINUTES,
+        status: 'pending',
+        loggedSessionId: null,
+        drills: allocateDrills(drillIds.map(findCatalogDrill), SESSION_MINUTES),
+      };
+    },
+  );
+  return { plan, plannedSessions };
+}
 
 /** Returns `{ plan, plannedSessions }` for a plan on its tenth day, with a session due `today`. */
 export function createSamplePlan({ userId, today }) {
-  const plan = {
+  const { plan, plannedSessions } = createPlanWithSessions({
     id: `${userId}-plan`,
-    title: 'Long pots and break building',
-    lengthDays: LENGTH_DAYS,
-    startDate: addCalendarDays(today, 1 - TODAY_DAY_INDEX),
-    targetDate: null,
-    sessionsPerWeek: SESSIONS_PER_WEEK,
-    focus: FOCUS,
-    status: 'active',
-  };
-  const drills = DRILL_CATALOG.filter(
-    (drill) => FOCUS.includes(drill.category) && drill.level !== 'advanced',
-  );
-  const plannedSessions = listSessionDays(LENGTH_DAYS, SESSIONS_PER_WEEK).map((dayIndex, index) => {
-    const chosen = [0, 1, 2].map(
-      (offset) => drills[(index + offset * Math.floor(drills.length / 3)) % drills.length],
-    );
-    return {
-      id: `${plan.id}-${dayIndex}`,
-      planId: plan.id,
-      dayIndex,
-      title: chosen[0].text.en.name,
-      minutes: SESSION_MINUTES,
-      status: dayIndex < TODAY_DAY_INDEX ? 'skipped' : 'pending',
-      loggedSessionId: null,
-      drills: allocateDrills(chosen, SESSION_MINUTES),
-    };
+    startDate: addCalendarDays(today, -9),
   });
-  return { plan, plannedSessions };
+  const isPast = ({ dayIndex }) => getPlanDayDate(plan.startDate, dayIndex) < today;
+  return {
+    plan,
+    plannedSessions: plannedSessions.map((session) =>
+      isPast(session) ? { ...session, status: 'skipped' } : session,
+    ),
+  };
 }

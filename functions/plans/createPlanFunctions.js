@@ -1,6 +1,7 @@
-import { planRequestSchema } from '@baulkline/domain';
+import { PLAN_GENERATION_TIMEOUT_SECONDS, planRequestSchema } from '@baulkline/domain';
 
 import { defineCallable } from '../defineCallable.js';
+
 import { generatePlan } from './generatePlan.js';
 
 export function createPlanFunctions(dependencies) {
@@ -8,6 +9,7 @@ export function createPlanFunctions(dependencies) {
     schema: planRequestSchema,
     handler: generatePlan,
     secrets: dependencies.secrets.model,
+    timeoutSeconds: PLAN_GENERATION_TIMEOUT_SECONDS,
   };
   return { generatePlan: defineCallable(options, dependencies) };
 }

@@ -1,33 +1,74 @@
 import { doc, runTransaction, serverTimestamp } from 'firebase/firestore/lite';
 
 import { createFailure } from './failures.js';
-import { toDocuments } from './firestoreDocuments.js';
+import { fromSnapshot, toDocuments } from './firestoreDocuments.js';
 import { withTimeout } from './withTimeout.js';
 
+/** The rules refuse a version whose `updatedAt` is not later than the stored one. */
+function createNextVersion(stored, fields, nowMs) {
+  const updatedAt = Math.max(nowMs, (stored?.updatedAt ?? 0) + 1);
+  return { createdAt: nowMs, ...fields, updatedAt, isDeleted: false };
+}
+
 export function createPlanRepository(firestore) {
+  async function writePlan(transaction, options) {
+    const { userId, plan, sessions, drills, expectedActivePlanId, archivedPlanId } = options;
+    const nowMs = Date.now();
+    async function readRecord(collection, id) {
+      const snapshot = await transaction.get(doc(firestore, collection, id));
+      return snapshot.exists() ? fromSnapshot(snapshot) : null;
+    }
+    function writeRecord(collection, fields, stored = null) {
+      const [{ path, data }] = toDocuments(
+        userId,
+        collection,
+        createNextVersion(stored, fields, nowMs),
+      );
+      transaction.set(doc(firestore, path), data);
+    }
+
+    const [{ activePlanId }, storedPlan, archivedPlan, ...storedDrills] = await Promise.all([
+      readRecord('profiles', userId),
+      readRecord('plans', plan.id),
+      archivedPlanId && readRecord('plans', archivedPlanId),
+      ...drills.map(({ id }) => readRecord('drills', id)),
+    ]);
+    // An earlier attempt was committed, and its acknowledgement was lost.
+    if (storedPlan) {
+      return;
+    }
+    if (activePlanId !== expectedActivePlanId) {
+      const message = `activePlanId is ${activePlanId}, expected ${expectedActivePlanId}`;
+      throw createFailure('active-plan-changed', message);
+    }
+
+    transaction.update(doc(firestore, 'profiles', userId), {
+      activePlanId: plan.id,
+      syncedAt: serverTimestamp(),
+    });
+    if (archivedPlan && !archivedPlan.isDeleted) {
+      writeRecord('plans', { ...archivedPlan, status: 'archived' }, archivedPlan);
+    }
+    writeRecord('plans', plan);
+    sessions.forEach((session) => writeRecord('plannedSessions', session));
+    drills.forEach((drill, index) => {
+      const stored = storedDrills[index];
+      if (!stored || stored.isDeleted) {
+        writeRecord('drills', drill, stored);
+      }
+    });
+  }
+
   return {
     /**
-     * Writes `changes` (`{ collection, record }`, with complete records) and makes `planId` the
-     * active plan in one transaction. Rejects with reason "active-plan-changed" when another
-     * phone has replaced `expectedActivePlanId`.
+     * In one transaction: stores `plan` and its `sessions`, makes it the active plan, archives
+     * `archivedPlanId` unless null, and adds those of `drills` that are not in the library.
+     * Repeating it for the same `plan.id` changes nothing. Rejects with reason
+     * "active-plan-changed" when another phone has replaced `expectedActivePlanId`.
      */
-    activatePlan({ userId, planId, expectedActivePlanId, changes }) {
-      const profileReference = doc(firestore, 'profiles', userId);
-      async function writePlan(transaction) {
-        const activePlanId = (await transaction.get(profileReference)).get('activePlanId');
-        if (activePlanId === planId) {
-          return;
-        }
-        if (activePlanId !== expectedActivePlanId) {
-          const message = `activePlanId is ${activePlanId}, expected ${expectedActivePlanId}`;
-          throw createFailure('active-plan-changed', message);
-        }
-        transaction.update(profileReference, { activePlanId: planId, syncedAt: serverTimestamp() });
-        changes
-          .flatMap(({ collection, record }) => toDocuments(userId, collection, record))
-          .forEach(({ path, data }) => transaction.set(doc(firestore, path), data));
-      }
-      return withTimeout(runTransaction(firestore, writePlan, { maxAttempts: 2 }));
+    activatePlan(options) {
+      const write = (transaction) => writePlan(transaction, options);
+      return withTimeout(runTransaction(firestore, write, { maxAttempts: 2 }));
     },
   };
 }

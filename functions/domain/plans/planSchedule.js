@@ -1,4 +1,7 @@
+import { getTaperStartIndex } from './planDates.js';
 import { MAX_PLANNED_SESSION_MINUTES } from './planSchemas.js';
+
+const TAPER_FRACTION = 0.6;
 
 /** Returns evenly spread day indexes. The weekly pattern repeats, so any 7 days hold it once. */
 export function listSessionDays(lengthDays, sessionsPerWeek) {
@@ -14,17 +17,43 @@ export function getSessionMinutes(weeklyHours, sessionsPerWeek) {
   return Math.min(MAX_PLANNED_SESSION_MINUTES, Math.floor((weeklyHours * 60) / sessionsPerWeek));
 }
 
-/** Divides `minutes` between catalogue `drills` and sets attempts that fit each share. */
-export function allocateDrills(drills, minutes) {
-  const drillMinutes = Math.floor(minutes / drills.length);
-  return drills.map((drill) => {
-    const targetAttempts = Math.max(1, Math.floor(drillMinutes / drill.minutesPerAttempt));
-    return {
-      catalogId: drill.id,
-      category: drill.category,
-      minutes: drillMinutes,
-      targetAttempts,
-      targetSuccesses: Math.ceil(targetAttempts / 2),
-    };
+export function getTaperMinutes(sessionMinutes) {
+  return Math.floor(sessionMinutes * TAPER_FRACTION);
+}
+
+/** Returns `{ dayIndex, minutes, isTaper }` for each session of a plan. */
+export function createPlanSchedule(plan, weeklyHours) {
+  const minutes = getSessionMinutes(weeklyHours, plan.sessionsPerWeek);
+  const taperStartIndex = getTaperStartIndex(plan);
+  return listSessionDays(plan.lengthDays, plan.sessionsPerWeek).map((dayIndex) => {
+    const isTaper = dayIndex >= taperStartIndex;
+    return { dayIndex, minutes: isTaper ? getTaperMinutes(minutes) : minutes, isTaper };
   });
+}
+
+export function sumPlannedMinutes(items) {
+  return items.reduce((sum, { minutes }) => sum + minutes, 0);
+}
+
+/** Returns the greatest total of minutes in any 7 consecutive days, without skipped sessions. */
+export function getPeakWeeklyMinutes(sessions) {
+  const countedSessions = sessions.filter(({ status }) => status !== 'skipped');
+  const sumWeekFrom = (startIndex) =>
+    sumPlannedMinutes(
+      countedSessions.filter(({ dayIndex }) => dayIndex >= startIndex && dayIndex < startIndex + 7),
+    );
+  return Math.max(0, ...countedSessions.map(({ dayIndex }) => sumWeekFrom(dayIndex)));
+}
+
+/**
+ * Whether a skipped `session` fits the weekly cap again, since a moved session may have used its
+ * minutes. The plan's own weekly total is always allowed, because `weeklyHours` can be lowered.
+ */
+export function canRestoreSkippedSession({ plan, session, weeklyHours }) {
+  const sessionMinutes = Math.max(...plan.sessions.map(({ minutes }) => minutes));
+  const capMinutes = Math.max(weeklyHours * 60, plan.sessionsPerWeek * sessionMinutes);
+  const sessions = plan.sessions.map((other) =>
+    other.id === session.id ? { ...other, status: 'pending' } : other,
+  );
+  return getPeakWeeklyMinutes(sessions) <= capMinutes;
 }

@@ -1,4 +1,4 @@
-import { getPlanEndDate } from './planDates.js';
+import { getPlanDayDate, getPlanEndDate } from './planDates.js';
 
 /**
  * Decides a plan's status. The stored `plan.status` can be outdated, because the end date passes
@@ -17,4 +17,19 @@ export function getPlanStatus({ plan, plannedSessions, activePlanId, today }) {
     return 'active';
   }
   return plan.status === 'completed' ? 'completed' : 'archived';
+}
+
+/** Whether sessions can still be played, skipped or restored, which may reopen a completed plan. */
+export function isPlanEditable({ plan, activePlanId, today }) {
+  return (
+    plan.status !== 'archived' &&
+    plan.id === activePlanId &&
+    today <= getPlanEndDate(plan.startDate, plan.lengthDays)
+  );
+}
+
+/** Returns the stored status of a planned session, or "missed" when it is pending after its day. */
+export function getPlannedSessionState({ plan, session, today }) {
+  const isOverdue = getPlanDayDate(plan.startDate, session.dayIndex) < today;
+  return session.status === 'pending' && isOverdue ? 'missed' : session.status;
 }

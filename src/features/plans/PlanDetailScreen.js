@@ -1,58 +1,99 @@
-import { getPlanDayDate, getPlanEndDate } from '@baulkline/domain';
+import { getPlanDayDate, getPlanEndDate, getPlannedSessionState } from '@baulkline/domain';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlannedSessionCard } from './PlannedSessionCard.js';
-import { usePlans } from './usePlans.js';
-import { Button } from '../../components/Button.js';
-import { CalendarGrid } from '../../components/CalendarGrid.js';
-import { Card } from '../../components/Card.js';
-import { DayCircle } from '../../components/DayCircle.js';
+import { Banner } from '../../components/Banner.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
-import { Text } from '../../components/Text.js';
 import { useToday } from '../../hooks/useToday.js';
-import { useFormat } from '../../i18n/useFormat.js';
 
-const DAY_VARIANTS = { pending: 'outlined', done: 'done', skipped: 'skipped' };
+import { PlanCalendarCard } from './PlanCalendarCard.js';
+import { PlanDaySection } from './PlanDaySection.js';
+import { PlanDetailFooter } from './PlanDetailFooter.js';
+import { PlanResultsCard } from './PlanResultsCard.js';
+import { usePlanActions } from './usePlanActions.js';
+import { useActivePlan, usePlan } from './usePlans.js';
 
-export function PlanDetailScreen({ navigation, route }) {
+function getInitialDate(plan, today) {
+  const isInPlan =
+    today >= plan.startDate && today <= getPlanEndDate(plan.startDate, plan.lengthDays);
+  return isInPlan ? today : plan.startDate;
+}
+
+function PlanDetail({ plan, initialDate }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const [selectedDate, setSelectedDate] = useState(useToday());
-  const plan = usePlans().find(({ id }) => id === route.params.planId);
-  const findSession = (date) =>
-    plan.sessions.find(({ dayIndex }) => getPlanDayDate(plan.startDate, dayIndex) === date);
-  const session = findSession(selectedDate);
-  const footer = session?.status === 'pending' && (
-    <Button
-      label={t('plans.startSession')}
-      onPress={() => navigation.navigate('SessionLogger', { plannedSessionId: session.id })}
-    />
-  );
+  const today = useToday();
+  const hasActivePlan = useActivePlan() !== null;
+  const [selectedDate, setSelectedDate] = useState(initialDate ?? getInitialDate(plan, today));
+  const actions = usePlanActions(plan, { onMoved: setSelectedDate });
+  const days = plan.sessions.map((session) => ({
+    session,
+    date: getPlanDayDate(plan.startDate, session.dayIndex),
+    state: getPlannedSessionState({ plan, session, today }),
+  }));
+  const { session, state } = days.find(({ date }) => date === selectedDate) ?? {};
+  const missedDays = plan.isEditable ? days.filter((day) => day.state === 'missed') : [];
+
   return (
-    <Screen title={plan.title} footer={footer}>
-      <Card>
-        <CalendarGrid
-          startDate={plan.startDate}
-          endDate={getPlanEndDate(plan.startDate, plan.lengthDays)}
-          renderDay={(date) => (
-            <DayCircle
-              date={date}
-              label={formatDate(date, 'weekdayLong')}
-              variant={DAY_VARIANTS[findSession(date)?.status]}
-              isSelected={date === selectedDate}
-              onPress={() => setSelectedDate(date)}
-            />
-          )}
+    <Screen
+      title={plan.title}
+      headerTrailing={
+        <IconButton icon={Ellipsis} label={t('common.more')} onPress={actions.openMenu} />
+      }
+      footer={
+        <PlanDetailFooter
+          plan={plan}
+          session={session}
+          state={state}
+          actions={actions}
+          isNextPlanOffered={plan.status !== 'active' && !hasActivePlan}
         />
-      </Card>
-      {session ? (
-        <PlannedSessionCard date={selectedDate} session={session} />
-      ) : (
-        <Text color="textSecondary" isCentered>
-          {t('plans.restDay')}
-        </Text>
+      }
+    >
+      {plan.status === 'completed' && <PlanResultsCard plan={plan} />}
+      <PlanCalendarCard plan={plan} selectedDate={selectedDate} onSelect={setSelectedDate} />
+      <PlanDaySection
+        plan={plan}
+        date={selectedDate}
+        session={session}
+        state={state}
+        onSelect={setSelectedDate}
+      />
+      {missedDays.length > 0 && state !== 'missed' && (
+        <Banner
+          icon={CalendarX}
+          message={t('plans.detail.missed', { count: missedDays.length })}
+          action={{
+            label: t('plans.detail.showMissed'),
+            onPress: () => setSelectedDate(missedDays.at(-1).date),
+          }}
+        />
       )}
     </Screen>
   );
+}
+
+/** `route.params` holds `planId`, and optionally the `date` to select. */
+export function PlanDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const plan = usePlan(route.params.planId);
+  if (!plan) {
+    return (
+      <Screen title="">
+        <EmptyState
+          icon={CalendarX}
+          title={t('plans.detail.missingTitle')}
+          message={t('plans.detail.missingMessage')}
+          action={{
+            label: t('plans.detail.backToPlans'),
+            onPress: () => navigation.popTo('Home', { screen: 'Plans' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return <PlanDetail key={plan.id} plan={plan} initialDate={route.params.date} />;
 }

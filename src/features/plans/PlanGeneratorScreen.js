@@ -1,82 +1,87 @@
-import { CATEGORIES, MAX_PLAN_DAYS } from '@baulkline/domain';
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import { OfflineBanner } from '../../components/Banner.js';
+import { Banner, OfflineBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { Chip } from '../../components/Chip.js';
-import { Row } from '../../components/Layout.js';
+import { FieldError } from '../../components/FieldError.js';
+import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
-import { SectionTitle } from '../../components/SectionTitle.js';
-import { SliderField } from '../../components/SliderField.js';
-import { useToastAction } from '../../components/useToastAction.js';
-import { useGetRequestLocale } from '../../i18n/useLocale.js';
-import { useServices } from '../../services/ServicesContext.js';
-import { useSync } from '../../sync/SyncProvider.js';
-import { useEnsureAiConsent } from '../ai/useEnsureAiConsent.js';
+import { Skeleton } from '../../components/Skeleton.js';
+import { useDiscardGuard } from '../../components/useDiscardGuard.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useFailureMessage } from '../../i18n/useFailureMessage.js';
+import { useProfile } from '../../sync/useRecords.js';
 
-export function PlanGeneratorScreen({ navigation }) {
+import { PlanGeneratorFields } from './PlanGeneratorFields.js';
+import { useGeneratePlan } from './useGeneratePlan.js';
+import { usePlanForm } from './usePlanForm.js';
+
+function GeneratingState() {
   const { t } = useTranslation();
-  const { callables } = useServices();
-  const { engine } = useSync();
-  const ensureAiConsent = useEnsureAiConsent();
-  const getRequestLocale = useGetRequestLocale();
-  const [lengthDays, setLengthDays] = useState(14);
-  const [sessionsPerWeek, setSessionsPerWeek] = useState(3);
-  const [focus, setFocus] = useState(['potting']);
-
-  const generate = useToastAction(async () => {
-    if (await ensureAiConsent()) {
-      await engine.flushOutbox();
-      const request = { lengthDays, sessionsPerWeek, focus };
-      const plan = await callables.call('generatePlan', { ...request, ...getRequestLocale() });
-      navigation.navigate('PlanPreview', { request, plan });
-    }
-  });
-  const toggleFocus = (category) =>
-    setFocus(
-      focus.includes(category) ? focus.filter((other) => other !== category) : [...focus, category],
-    );
-
   return (
-    <Screen
-      title={t('plans.newPlan')}
-      footer={
-        <Button
-          label={t('plans.generate')}
-          isDisabled={focus.length === 0}
-          isLoading={generate.isPending}
-          onPress={generate.run}
-        />
-      }
-    >
-      <OfflineBanner message={t('plans.offline')} />
-      <Card>
-        <SliderField
-          label={t('plans.lengthDays')}
-          maximum={MAX_PLAN_DAYS}
-          value={lengthDays}
-          onChange={setLengthDays}
-        />
-        <SliderField
-          label={t('plans.sessionsPerWeek')}
-          maximum={7}
-          value={sessionsPerWeek}
-          onChange={setSessionsPerWeek}
+    <>
+      <Card isList aria-live="polite">
+        <ListRow
+          icon={Sparkles}
+          title={t('plans.generator.waitTitle')}
+          subtitle={t('plans.generator.waitMessage')}
         />
       </Card>
-      <SectionTitle title={t('plans.focus')} />
-      <Row shouldWrap>
-        {CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            label={t(`common.categories.${category}`)}
-            isSelected={focus.includes(category)}
-            onPress={() => toggleFocus(category)}
-          />
-        ))}
-      </Row>
+      <Skeleton count={2} height={190} />
+    </>
+  );
+}
+
+export function PlanGeneratorScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const getFailureMessage = useFailureMessage('plans');
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const { aiConsentAt } = useProfile();
+  const form = usePlanForm(route.params);
+  const generate = useGeneratePlan((plan) => {
+    // The player may have left while the model was answering.
+    if (navigation.isFocused()) {
+      navigation.navigate('PlanPreview', { plan });
+    }
+  });
+  // Under the preview this screen is removed by a save, which needs no question.
+  useDiscardGuard(isFocused && (form.isDirty || generate.isPending));
+
+  function submitForm() {
+    const settings = form.validate();
+    if (settings) {
+      Keyboard.dismiss();
+      generate.run(settings);
+    }
+  }
+
+  const footer = (
+    <>
+      <OfflineBanner message={t('plans.generator.offline')} />
+      {isOnline && generate.error && (
+        <Banner color="danger" message={getFailureMessage(generate.error)} />
+      )}
+      <FieldError message={form.hasErrors ? t('common.checkFields') : null} />
+      <Button
+        label={t('plans.generator.generate')}
+        icon={Sparkles}
+        isDisabled={!isOnline}
+        isLoading={generate.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('plans.newPlan')} footer={footer}>
+      {generate.isPending && aiConsentAt ? (
+        <GeneratingState />
+      ) : (
+        <PlanGeneratorFields form={form} />
+      )}
     </Screen>
   );
 }

@@ -1,42 +1,60 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlans } from './usePlans.js';
 import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { ListRow } from '../../components/ListRow.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 import { TabScreen } from '../home/TabScreen.js';
+
+import { DrillLinksCard } from './DrillLinksCard.js';
+import { PlanList } from './PlanList.js';
+import { usePlans } from './usePlans.js';
+
+const STATUSES = ['active', 'completed', 'archived'];
+
+function PlansByStatus({ plans }) {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState('active');
+  return (
+    <>
+      <SegmentedControl
+        label={t('plans.list.filter')}
+        options={STATUSES.map((value) => ({ value, label: t(`plans.list.filters.${value}`) }))}
+        value={status}
+        onChange={setStatus}
+      />
+      <PlanList key={status} plans={plans} status={status} />
+    </>
+  );
+}
 
 export function PlansScreen({ navigation }) {
   const { t } = useTranslation();
   const plans = usePlans();
-  const newPlan = {
+  const hasActivePlan = plans.some(({ status }) => status === 'active');
+  const newPlanAction = {
     label: t('plans.newPlan'),
     icon: Plus,
     onPress: () => navigation.navigate('PlanGenerator'),
   };
   return (
     <TabScreen title={t('home.tabs.Plans')} refresh={usePullToRefresh()}>
-      {plans.map((plan) => (
-        <Card key={plan.id} isList>
-          <ListRow
-            title={plan.title}
-            subtitle={t(`plans.statuses.${plan.status}`)}
-            onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
-          />
-        </Card>
-      ))}
       {plans.length === 0 ? (
         <EmptyState
           title={t('plans.emptyTitle')}
           message={t('plans.emptyMessage')}
-          action={newPlan}
+          action={newPlanAction}
         />
       ) : (
-        <Button variant="secondary" {...newPlan} />
+        <>
+          {/* The key returns the filter to Active when a new plan is saved. */}
+          <PlansByStatus key={plans[0].id} plans={plans} />
+          <Button variant={hasActivePlan ? 'secondary' : 'primary'} {...newPlanAction} />
+        </>
       )}
+      <DrillLinksCard />
     </TabScreen>
   );
 }

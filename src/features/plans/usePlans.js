@@ -1,30 +1,32 @@
-import { getPlanStatus } from '@baulkline/domain';
 import { useMemo } from 'react';
 
 import { useToday } from '../../hooks/useToday.js';
-import { useProfile, useRecords } from '../../sync/useRecords.js';
+import { useProfile, useRecord, useRecords } from '../../sync/useRecords.js';
 
-/** Returns the plans, newest first, each with its current `status` and its `sessions` by day. */
-export function usePlans() {
-  const plans = useRecords('plans');
-  const allSessions = useRecords('plannedSessions');
+import { selectPlans } from './selectPlans.js';
+
+function useSelectedPlans(plans) {
+  const plannedSessions = useRecords('plannedSessions');
   const { activePlanId } = useProfile();
   const today = useToday();
   return useMemo(
-    () =>
-      plans
-        .map((plan) => {
-          const sessions = allSessions
-            .filter((session) => session.planId === plan.id)
-            .sort((first, second) => first.dayIndex - second.dayIndex);
-          const status = getPlanStatus({ plan, plannedSessions: sessions, activePlanId, today });
-          return { ...plan, status, sessions };
-        })
-        .sort((first, second) => second.createdAt - first.createdAt),
-    [activePlanId, allSessions, plans, today],
+    () => selectPlans({ plans, plannedSessions, activePlanId, today }),
+    [activePlanId, plannedSessions, plans, today],
   );
 }
 
+/** Returns every plan in the form of `selectPlans`. */
+export function usePlans() {
+  return useSelectedPlans(useRecords('plans'));
+}
+
+export function usePlan(planId) {
+  const record = useRecord('plans', planId);
+  const records = useMemo(() => (record ? [record] : []), [record]);
+  return useSelectedPlans(records)[0] ?? null;
+}
+
 export function useActivePlan() {
-  return usePlans().find((plan) => plan.status === 'active') ?? null;
+  const plan = usePlan(useProfile().activePlanId);
+  return plan?.status === 'active' ? plan : null;
 }

@@ -1,45 +1,24 @@
-import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { createId } from '../../services/createId.js';
+import { useDialog } from '../../components/DialogProvider.js';
+import { useLanguage } from '../../i18n/useLocale.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useSync } from '../../sync/SyncProvider.js';
-import { useProfile } from '../../sync/useRecords.js';
 
-/** Returns a function that stores a generated plan as the active one, and resolves to its id. */
+import { savePlan } from './savePlan.js';
+
+/** Returns a function that saves a draft, and resolves to false when the player cancels. */
 export function useSavePlan() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const dialog = useDialog();
   const { planRepository } = useServices();
-  const { userId, engine } = useSync();
-  const { activePlanId } = useProfile();
-  // One id for every attempt, so that a retry after a lost acknowledgement saves one plan.
-  const [planId] = useState(createId);
-
-  return async function savePlan(request, { sessions, ...plan }) {
-    const nowMs = Date.now();
-    const version = { createdAt: nowMs, updatedAt: nowMs, isDeleted: false };
-    const changes = [
-      {
-        collection: 'plans',
-        record: { ...request, ...plan, ...version, id: planId, targetDate: null, status: 'active' },
-      },
-      ...sessions.map((session) => ({
-        collection: 'plannedSessions',
-        record: {
-          ...session,
-          ...version,
-          id: createId(),
-          planId,
-          status: 'pending',
-          loggedSessionId: null,
-        },
-      })),
-    ];
-    await planRepository.activatePlan({
-      userId,
-      planId,
-      expectedActivePlanId: activePlanId,
-      changes,
+  const { store, engine } = useSync();
+  const confirmArchive = ({ title }) =>
+    dialog.confirm({
+      title: t('plans.preview.replaceTitle'),
+      message: t('plans.preview.replaceMessage', { title }),
+      confirmLabel: t('plans.preview.replace'),
     });
-    await engine.pullChanges(['profiles', 'plans', 'plannedSessions']);
-    return planId;
-  };
+  return (draft) => savePlan({ draft, language, confirmArchive, planRepository, store, engine });
 }
