@@ -4,10 +4,11 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { colors, durations, radii, spacing } from '../theme/tokens.js';
+
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { colors, durations, radii, spacing } from '../theme/tokens.js';
 
 const VISIBLE_DURATION_MS = 3500;
 const VISIBLE_DURATION_WITH_ACTION_MS = 6000;
@@ -62,7 +63,7 @@ export function ToastProvider({ children }) {
   );
 }
 
-/** Returns `showToast({ message, icon, isError, action: { label, onPress } })`. */
+/** Returns `showToast({ message, icon, isError, action: { label, onPress } })`; null hides it. */
 export function useToast() {
   return useContext(ToastContext);
 }

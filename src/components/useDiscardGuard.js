@@ -6,9 +6,10 @@ import { useDialog } from './DialogProvider.js';
 
 /**
  * Asks before the back button or swipe leaves a screen with unsaved input.
+ * `dialogOptions` replaces texts of the confirmation.
  * Returns `allowLeaving`, to call after saving and before navigating.
  */
-export function useDiscardGuard(hasUnsavedInput) {
+export function useDiscardGuard(hasUnsavedInput, dialogOptions) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dialog = useDialog();
@@ -23,6 +24,7 @@ export function useDiscardGuard(hasUnsavedInput) {
         confirmLabel: t('common.discard'),
         cancelLabel: t('common.keepEditing'),
         isDestructive: true,
+        ...dialogOptions,
       }));
     if (shouldLeave) {
       navigation.dispatch(data.action);

@@ -17,6 +17,9 @@ const REASONS_BY_CODE = {
   'auth/invalid-email': 'invalid-email',
   'auth/too-many-requests': 'too-many-attempts',
   'auth/requires-recent-login': 'recent-sign-in-required',
+  'auth/weak-password': 'weak-password',
+  'auth/password-does-not-meet-requirements': 'weak-password',
+  'auth/user-token-expired': 'sign-in-required',
   'auth/user-disabled': 'account-disabled',
 };
 
