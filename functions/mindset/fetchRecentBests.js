@@ -1,0 +1,42 @@
+import { addCalendarDays, calculateSuccessRate, CATEGORIES } from '@baulkline/domain';
+
+const RECENT_DAY_COUNT = 90;
+const RECENT_SESSION_COUNT = 10;
+// Fewer attempts would let one lucky shot count as a strength.
+const MIN_CATEGORY_ATTEMPTS = 10;
+
+function findStrongestSkill(results) {
+  const skills = CATEGORIES.flatMap((category) => {
+    const categoryResults = results.filter((result) => result.category === category);
+    const attempts = categoryResults.reduce((sum, result) => sum + result.attempts, 0);
+    const successRate = calculateSuccessRate(categoryResults);
+    return attempts >= MIN_CATEGORY_ATTEMPTS && successRate > 0 ? [{ category, successRate }] : [];
+  });
+  return skills.sort((first, second) => second.successRate - first.successRate)[0] ?? null;
+}
+
+/** Returns `{ highestBreak, strongestSkill }` of the latest sessions. Each is null without data. */
+export async function fetchRecentBests(firestore, { userId, today }) {
+  // A tombstone has no date, so this query skips it.
+  const { docs: sessions } = await firestore
+    .collection('loggedSessions')
+    .where('userId', '==', userId)
+    .where('date', '>', addCalendarDays(today, -RECENT_DAY_COUNT))
+    .orderBy('date', 'desc')
+    .limit(RECENT_SESSION_COUNT)
+    .get();
+  if (sessions.length === 0) {
+    return { highestBreak: null, strongestSkill: null };
+  }
+  const sessionIds = sessions.map((session) => session.id);
+  const { docs: results } = await firestore
+    .collection('sessionDrills')
+    .where('userId', '==', userId)
+    .where('loggedSessionId', 'in', sessionIds)
+    .get();
+  const highestBreak = Math.max(...sessions.map((session) => session.get('highestBreak') ?? 0));
+  return {
+    highestBreak: highestBreak > 0 ? highestBreak : null,
+    strongestSkill: findStrongestSkill(results.map((result) => result.data())),
+  };
+}

@@ -1,0 +1,23 @@
+import { BREATHING_PATTERNS } from '@baulkline/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+
+/** The phases of one cycle, such as "In 4  Hold 7  Out 8". `activeIndex` is optional. */
+export function BreathingPhaseList({ pattern, activeIndex }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" justify="center" shouldWrap>
+      {BREATHING_PATTERNS[pattern].phases.map(({ type, seconds }, index) => (
+        <Text
+          key={index}
+          variant="label"
+          color={index === activeIndex ? 'accent' : 'textSecondary'}
+        >
+          {t(`mindset.breathing.phases.${type}`, { seconds })}
+        </Text>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,48 @@
+import { countBreathingCycles } from '@baulkline/domain';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button.js';
+import { Icon } from '../../components/Icon.js';
+import { Column } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { useFormat } from '../../i18n/useFormat.js';
+
+import { BreathingBall } from './BreathingBall.js';
+import { BreathingLayout } from './BreathingLayout.js';
+
+export function BreathingSummary({ pattern, durationSeconds, elapsedSeconds, onRepeat }) {
+  const { t } = useTranslation();
+  const { formatClock } = useFormat();
+  const navigation = useNavigation();
+  const footer = (
+    <>
+      <Button variant="link" label={t('mindset.breathing.repeat')} onPress={onRepeat} />
+      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+    </>
+  );
+  return (
+    <BreathingLayout pattern={pattern} footer={footer}>
+      <Column gap="xl" align="center" justify="center" style={{ flexGrow: 1 }}>
+        <BreathingBall size={160} fraction={elapsedSeconds / durationSeconds}>
+          <Icon icon={Check} size={52} color="textOnAccent" />
+        </BreathingBall>
+        <Column gap="sm" align="center">
+          <Text role="heading" variant="title" isCentered>
+            {t('mindset.breathing.cues.finished')}
+          </Text>
+          <Text variant="heading" color="accent" isCentered>
+            {t('mindset.breathing.cycles', {
+              count: countBreathingCycles(pattern, elapsedSeconds),
+              time: formatClock(elapsedSeconds),
+            })}
+          </Text>
+          <Text color="textSecondary" isCentered>
+            {t('mindset.breathing.afterRun')}
+          </Text>
+        </Column>
+      </Column>
+    </BreathingLayout>
+  );
+}

@@ -1,0 +1,57 @@
+import { CHECK_IN_MOODS } from '@baulkline/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ChipGroup } from '../../components/Chip.js';
+import { Field } from '../../components/Field.js';
+import { FieldError } from '../../components/FieldError.js';
+import { Row } from '../../components/Layout.js';
+import { SliderField } from '../../components/SliderField.js';
+import { playHaptic } from '../../services/haptics.js';
+
+/** The score, mood and note of a check-in. With `action`, the note shrinks to sit beside it. */
+export function CheckInFields({ hint, values, getError, onChange, action }) {
+  const { t } = useTranslation();
+
+  function selectValue(name, value) {
+    playHaptic('selection');
+    onChange(name, value);
+  }
+
+  return (
+    <>
+      <SliderField
+        label={t('mindset.checkIn.question')}
+        hint={hint}
+        value={values.score}
+        onChange={(score) => selectValue('score', score)}
+      />
+      <ChipGroup
+        label={t('mindset.checkIn.mood')}
+        options={CHECK_IN_MOODS.map((value) => ({ value, label: t(`mindset.moods.${value}`) }))}
+        value={values.mood}
+        onChange={(mood) => selectValue('mood', mood)}
+      />
+      <FieldError message={getError('mood')} />
+      <Row align="flex-start" shouldWrap>
+        <Field
+          label={t('mindset.checkIn.note')}
+          isLabelHidden={Boolean(action)}
+          placeholder={t('mindset.checkIn.notePlaceholder')}
+          multiline
+          value={values.note}
+          error={getError('note')}
+          onChangeText={(note) => onChange('note', note)}
+          style={styles.note}
+          inputStyle={action && values.note === '' && styles.emptyNote}
+        />
+        {action}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexGrow: 1, flexBasis: 140 },
+  emptyNote: { minHeight: 50, height: 50, paddingTop: 15 },
+});
