@@ -1,40 +1,59 @@
 import { warn as logWarning } from 'firebase-functions/logger';
 import OpenAI from 'openai';
 
-import { createHttpsError } from '../defineCallable.js';
 import { requireSetting } from '../requireSetting.js';
 
-const REQUEST_TIMEOUT_MS = 25_000;
+import { createModelFailure } from './createModelFailure.js';
 
-/** Speaks the chat-completions protocol. Every failure has the reason "model-unavailable". */
-export function createChatClient(environment) {
+// Below the app's 30 s, so that the app receives the server's failure first.
+const SILENCE_TIMEOUT_MS = 25_000;
+const TOTAL_TIMEOUT_MS = 90_000;
+
+/**
+ * Speaks the chat-completions protocol. A failed, refused, empty or incomplete reply rejects with
+ * the reason "model-unavailable". Settings are read on use, because secrets are absent at deploy.
+ */
+export function createChatClient(environment, { silenceTimeoutMs = SILENCE_TIMEOUT_MS } = {}) {
   async function* streamText({ messages, responseFormat }) {
     const client = new OpenAI({
       baseURL: requireSetting(environment, 'AI_BASE_URL'),
       apiKey: requireSetting(environment, 'AI_API_KEY'),
-      timeout: REQUEST_TIMEOUT_MS,
       maxRetries: 0,
+      // The library would log the text of a chunk that it cannot parse.
+      logLevel: 'off',
     });
     const model = requireSetting(environment, 'AI_MODEL');
-    let finishReason = null;
+    const request = { model, messages, response_format: responseFormat, stream: true };
+
+    // The library's timeout ends when the headers arrive, so it misses a stalled stream.
+    const controller = new AbortController();
+    const silenceTimer = setTimeout(() => controller.abort(), silenceTimeoutMs);
+    const totalTimer = setTimeout(() => controller.abort(), TOTAL_TIMEOUT_MS);
+    const outcome = { finishReason: null, hasText: false, isRefused: false };
     try {
-      const request = { model, messages, response_format: responseFormat, stream: true };
-      for await (const { choices } of await client.chat.completions.create(request)) {
-        finishReason = choices[0]?.finish_reason ?? finishReason;
-        if (choices[0]?.delta.content) {
-          yield choices[0].delta.content;
+      const stream = await client.chat.completions.create(request, { signal: controller.signal });
+      for await (const { choices } of stream) {
+        silenceTimer.refresh();
+        const { delta, finish_reason: finishReason } = choices?.[0] ?? {};
+        outcome.finishReason = finishReason ?? outcome.finishReason;
+        outcome.isRefused ||= Boolean(delta?.refusal);
+        if (delta?.content) {
+          outcome.hasText ||= delta.content.trim() !== '';
+          yield delta.content;
         }
       }
     } catch (error) {
-      // A provider's message can quote the prompt, so only its class and status are logged.
-      logWarning('Model request failed', { name: error.constructor.name, status: error.status });
+      // A provider's message can quote the prompt, so only its class and status are kept.
+      Object.assign(outcome, { errorName: error.constructor.name, status: error.status });
+    } finally {
+      clearTimeout(silenceTimer);
+      clearTimeout(totalTimer);
     }
-    if (finishReason !== 'stop') {
-      throw createHttpsError(
-        'unavailable',
-        'model-unavailable',
-        `finish_reason is ${finishReason}`,
-      );
+
+    if (outcome.finishReason !== 'stop' || outcome.isRefused || !outcome.hasText) {
+      const details = { ...outcome, isTimedOut: controller.signal.aborted };
+      logWarning('Model request failed', details);
+      throw createModelFailure(`Model request failed: ${JSON.stringify(details)}`);
     }
   }
 

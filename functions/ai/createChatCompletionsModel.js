@@ -1,6 +1,8 @@
-import { createChatClient } from './createChatClient.js';
 import { buildCoachPrompt } from '../coach/buildCoachPrompt.js';
+import { buildPepTalkPrompt } from '../mindset/buildPepTalkPrompt.js';
 import { buildPlanPrompt } from '../plans/buildPlanPrompt.js';
+
+import { createChatClient } from './createChatClient.js';
 
 /**
  * The app's model interface, over the chat-completions protocol. Each method takes plain data,
@@ -13,5 +15,7 @@ export function createChatCompletionsModel(environment) {
     streamCoachReply: (request) => client.streamText(buildCoachPrompt(request)),
     /** Resolves to JSON text, which the caller validates. */
     choosePlanDrills: (request) => client.requestText(buildPlanPrompt(request)),
+    /** Resolves to plain text. */
+    writePepTalk: (request) => client.requestText(buildPepTalkPrompt(request)),
   };
 }

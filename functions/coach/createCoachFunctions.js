@@ -1,13 +1,26 @@
-import { coachRequestSchema } from '@baulkline/domain';
+import { coachRequestSchema, FUNCTIONS_REGION } from '@baulkline/domain';
+import { onDocumentDeleted } from 'firebase-functions/firestore';
 
 import { defineCallable } from '../defineCallable.js';
+
+import { deleteThreadMessages } from './deleteThreadMessages.js';
+import { SEND_TIMEOUT_SECONDS } from './messageClaims.js';
 import { sendCoachMessage } from './sendCoachMessage.js';
 
 export function createCoachFunctions(dependencies) {
-  const options = {
-    schema: coachRequestSchema,
-    handler: sendCoachMessage,
-    secrets: dependencies.secrets.model,
+  return {
+    coachSend: defineCallable(
+      {
+        schema: coachRequestSchema,
+        handler: sendCoachMessage,
+        secrets: dependencies.secrets.model,
+        timeoutSeconds: SEND_TIMEOUT_SECONDS,
+      },
+      dependencies,
+    ),
+    deleteThreadMessages: onDocumentDeleted(
+      { document: 'coachThreads/{threadId}', region: FUNCTIONS_REGION, retry: true },
+      (event) => deleteThreadMessages(event.data, dependencies),
+    ),
   };
-  return { coachSend: defineCallable(options, dependencies) };
 }

@@ -1,73 +1,82 @@
-import { MAX_NAME_LENGTH } from '@baulkline/domain';
-import { Timestamp } from 'firebase-admin/firestore';
+import { getInjuryNoticeSuffix, isAboutInjury } from '@baulkline/domain';
 
-import { runWithAiUsage } from '../ai/aiUsage.js';
+import { createModelFailure } from '../ai/createModelFailure.js';
 import { fetchConsentingProfile } from '../ai/fetchConsentingProfile.js';
-import { createHttpsError } from '../defineCallable.js';
+
+import { createModelRequest } from './createModelRequest.js';
+import { claimMessage, refundClaim, releaseClaim, removeClaim } from './messageClaims.js';
+import { queryThreadMessages } from './queryThreadMessages.js';
+import { requireThreadOwner } from './requireThreadOwner.js';
+import { storeExchange } from './storeExchange.js';
 
 const CONTEXT_MESSAGE_COUNT = 20;
+// Servers disagree on the name of the token limit, so the length is limited here.
+const MAX_REPLY_LENGTH = 6000;
 
-async function fetchHistory(firestore, userId, threadId) {
-  const { docs } = await firestore
-    .collection('coachMessages')
-    .where('userId', '==', userId)
-    .where('threadId', '==', threadId)
-    .orderBy('createdAt', 'desc')
-    .limit(CONTEXT_MESSAGE_COUNT - 1)
-    .get();
-  return docs
-    .map((snapshot) => ({ role: snapshot.get('role'), text: snapshot.get('text') }))
-    .reverse();
+async function fetchConversation(firestore, message) {
+  const [thread, history] = await Promise.all([
+    firestore.doc(`coachThreads/${message.threadId}`).get(),
+    queryThreadMessages(firestore, message)
+      .limit(CONTEXT_MESSAGE_COUNT - 1)
+      .get(),
+    fetchConsentingProfile(firestore, message.userId),
+  ]);
+  requireThreadOwner(thread, message.userId);
+  // The messages of a deleted thread remain until deleteThreadMessages has run.
+  const snapshots = thread.exists ? history.docs : [];
+  return { thread, history: snapshots.map((snapshot) => snapshot.data()).reverse() };
+}
+
+/** Streams the model's reply, then the injury notice. A failure also settles `claim`. */
+async function streamReply({ message, history, claim, sendChunk }, { firestore, model }) {
+  const hasInjuryNotice = isAboutInjury(message.text);
+  const suffix = hasInjuryNotice ? getInjuryNoticeSuffix(message.context.language) : '';
+  let body = '';
+  try {
+    for await (const chunk of model.streamCoachReply(createModelRequest(message, history))) {
+      if (body.length + chunk.length > MAX_REPLY_LENGTH) {
+        throw createModelFailure(`Reply exceeds ${MAX_REPLY_LENGTH} characters`);
+      }
+      body += chunk;
+      sendChunk(chunk);
+    }
+    if (body.trim() === '') {
+      throw createModelFailure('Reply is empty');
+    }
+    return { text: body + suffix, hasInjuryNotice };
+  } catch (error) {
+    await (body.trim() === '' ? refundClaim : releaseClaim)(firestore, message, claim);
+    throw error;
+  } finally {
+    // A partial reply about an injury needs the notice as much as a complete one.
+    if (hasInjuryNotice) {
+      sendChunk(suffix);
+    }
+  }
 }
 
 export async function sendCoachMessage({ userId, input, response }, dependencies) {
-  const { firestore, model, getNowMs } = dependencies;
-  const { threadId, messageId, text, context } = input;
-  const threadReference = firestore.doc(`coachThreads/${threadId}`);
-  const [thread, history] = await Promise.all([
-    threadReference.get(),
-    fetchHistory(firestore, userId, threadId),
-    fetchConsentingProfile(firestore, userId),
-  ]);
-  if (thread.exists && thread.get('userId') !== userId) {
-    throw createHttpsError(
-      'permission-denied',
-      'refused',
-      `threadId ${threadId} has another owner`,
-    );
+  const { firestore } = dependencies;
+  const message = { userId, ...input };
+  // The reply is finished and stored even if the phone disconnects, so that its retry finds it.
+  const sendChunk = (chunk) => response.sendChunk(chunk).catch(() => {});
+
+  const { thread, history } = await fetchConversation(firestore, message);
+  const claim = await claimMessage(message, dependencies);
+  const { storedReply, remainingMessageCount } = claim;
+  if (storedReply) {
+    const { text, hasInjuryNotice } = storedReply;
+    sendChunk(text);
+    return { text, hasInjuryNotice, remainingMessageCount };
   }
 
-  const usage = { userId, counter: 'count', timeZone: context.timeZone };
-  return runWithAiUsage(usage, dependencies, async ({ remainingCount }) => {
-    let reply = '';
-    const messages = [...history, { role: 'user', text }];
-    for await (const chunk of model.streamCoachReply({ context, messages })) {
-      reply += chunk;
-      await response.sendChunk(chunk);
-    }
-
-    const nowMs = getNowMs();
-    const title = thread.get('title') ?? text.slice(0, MAX_NAME_LENGTH);
-    const batch = firestore.batch();
-    batch.set(threadReference, {
-      userId,
-      title,
-      topic: context.topic,
-      updatedAt: Timestamp.fromMillis(nowMs),
-    });
-    [
-      { role: 'user', text },
-      { role: 'assistant', text: reply },
-    ].forEach((message, index) => {
-      const createdAt = Timestamp.fromMillis(nowMs + index);
-      batch.set(firestore.doc(`coachMessages/${userId}_${messageId}_${message.role}`), {
-        ...message,
-        userId,
-        threadId,
-        createdAt,
-      });
-    });
-    await batch.commit();
-    return { text: reply, remainingMessageCount: remainingCount };
-  });
+  const reply = await streamReply({ message, history, claim, sendChunk }, dependencies);
+  try {
+    await storeExchange({ message, reply, initialThread: thread }, dependencies);
+  } catch (error) {
+    const isThreadDeleted = error.details?.reason === 'thread-deleted';
+    await (isThreadDeleted ? removeClaim : releaseClaim)(firestore, message, claim);
+    throw error;
+  }
+  return { ...reply, remainingMessageCount };
 }

@@ -1,8 +1,30 @@
 import { httpsCallable } from 'firebase/functions';
 
-import { createFailure } from './failures.js';
+import { createFailure, getFailureReason } from './failures.js';
 
 const STREAM_SILENCE_TIMEOUT_MS = 30_000;
+
+async function readStream(callable, request, { signal, onChunk }) {
+  const { stream, data } = await callable.stream(request, { signal });
+  // A failure rejects both `stream` and `data`; the loop below reports it.
+  data.catch(() => {});
+  let hasChunks = false;
+  try {
+    for await (const chunk of stream) {
+      hasChunks = true;
+      onChunk(chunk);
+    }
+  } catch (error) {
+    const isDropped = hasChunks && getFailureReason(error) === 'offline';
+    throw isDropped ? createFailure('interrupted', 'Stream failed after a chunk', error) : error;
+  }
+  // `data` is settled by now, unless the stream ended with no result: then it never settles.
+  const response = await Promise.race([data, Promise.resolve(null)]);
+  if (response === null) {
+    throw createFailure('interrupted', 'Stream ended without a result');
+  }
+  return response;
+}
 
 export function createCallables(functions) {
   return {
@@ -11,37 +33,27 @@ export function createCallables(functions) {
     },
 
     /** Calls `onChunk` for each chunk and resolves to the result. */
-    async stream(name, request, { onChunk, silenceTimeoutMs = STREAM_SILENCE_TIMEOUT_MS }) {
-      // The SDK's stream() ignores its timeout option, so silence aborts the request instead.
+    stream(name, request, { onChunk, silenceTimeoutMs = STREAM_SILENCE_TIMEOUT_MS }) {
+      // The SDK's stream() ignores its timeout option, and its signal does not cover the refresh
+      // of the ID token, so the timer itself rejects.
       const controller = new AbortController();
       let timeoutId;
-      function restartTimeout() {
-        clearTimeout(timeoutId);
-        timeoutId = setTimeout(() => controller.abort(), silenceTimeoutMs);
-      }
-      restartTimeout();
-      try {
-        const { signal } = controller;
-        const { stream, data } = await httpsCallable(functions, name).stream(request, { signal });
-        // A failure rejects both `stream` and `data`; the loop below reports it.
-        data.catch(() => {});
-        for await (const chunk of stream) {
+      return new Promise((resolve, reject) => {
+        function restartTimeout() {
+          clearTimeout(timeoutId);
+          timeoutId = setTimeout(() => {
+            reject(createFailure('timeout', `${name} was silent for ${silenceTimeoutMs} ms`));
+            controller.abort();
+          }, silenceTimeoutMs);
+        }
+        function handleChunk(chunk) {
           restartTimeout();
           onChunk(chunk);
         }
-        // `data` is settled by now, unless the stream ended with no result: then it never settles.
-        const response = await Promise.race([data, Promise.resolve(null)]);
-        if (response === null) {
-          throw createFailure('interrupted', `${name} stream ended without a result`);
-        }
-        return response;
-      } catch (error) {
-        throw controller.signal.aborted
-          ? createFailure('timeout', `${name} was silent for ${silenceTimeoutMs} ms`, error)
-          : error;
-      } finally {
-        clearTimeout(timeoutId);
-      }
+        restartTimeout();
+        const options = { signal: controller.signal, onChunk: handleChunk };
+        readStream(httpsCallable(functions, name), request, options).then(resolve, reject);
+      }).finally(() => clearTimeout(timeoutId));
     },
   };
 }

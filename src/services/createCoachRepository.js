@@ -1,26 +1,59 @@
-import { collection, getDocs, limit, orderBy, query, where } from 'firebase/firestore/lite';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  Timestamp,
+  where,
+} from 'firebase/firestore/lite';
 
 import { fromSnapshot } from './firestoreDocuments.js';
 import { withTimeout } from './withTimeout.js';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 30;
 
+/** A page is `{ rows, nextCursor }`, newest first. `nextCursor` is null on the last page. */
 export function createCoachRepository(firestore) {
-  async function fetchRows(collectionName, userId, ...constraints) {
-    const rowsQuery = query(
+  async function fetchPage(collectionName, { filters, timeField, cursor, pageSize = PAGE_SIZE }) {
+    const pageQuery = query(
       collection(firestore, collectionName),
-      where('userId', '==', userId),
-      ...constraints,
-      limit(PAGE_SIZE),
+      ...Object.entries(filters).map(([field, value]) => where(field, '==', value)),
+      orderBy(timeField, 'desc'),
+      ...(cursor ? [startAfter(Timestamp.fromMillis(cursor))] : []),
+      limit(pageSize),
     );
-    return (await withTimeout(getDocs(rowsQuery))).docs.map(fromSnapshot);
+    const rows = (await withTimeout(getDocs(pageQuery))).docs.map(fromSnapshot);
+    return { rows, nextCursor: rows.length === pageSize ? rows.at(-1)[timeField] : null };
   }
 
   return {
-    fetchThreads: (userId) => fetchRows('coachThreads', userId, orderBy('updatedAt', 'desc')),
-    async fetchMessages(userId, threadId) {
-      const constraints = [where('threadId', '==', threadId), orderBy('createdAt', 'desc')];
-      return (await fetchRows('coachMessages', userId, ...constraints)).reverse();
+    fetchThreadPage: ({ userId, ...page }) =>
+      fetchPage('coachThreads', { filters: { userId }, timeField: 'updatedAt', ...page }),
+
+    fetchMessagePage: ({ userId, threadId, cursor }) =>
+      fetchPage('coachMessages', { filters: { userId, threadId }, timeField: 'createdAt', cursor }),
+
+    /** Resolves to null before the player's first AI call. */
+    async fetchUsage(userId) {
+      const snapshot = await withTimeout(getDoc(doc(firestore, 'aiUsage', userId)));
+      return snapshot.exists() ? fromSnapshot(snapshot) : null;
+    },
+
+    /** The server then deletes the thread's messages. */
+    async deleteThread(threadId) {
+      try {
+        await withTimeout(deleteDoc(doc(firestore, 'coachThreads', threadId)));
+      } catch (error) {
+        // The rules refuse a thread that does not exist, which is the outcome that was asked for.
+        if (error.code !== 'permission-denied') {
+          throw error;
+        }
+      }
     },
   };
 }

@@ -4,6 +4,8 @@ import { useDialog } from '../../components/DialogProvider.js';
 import { useProfile } from '../../sync/useRecords.js';
 import { useUpdateOnlineProfile } from '../../sync/useUpdateOnlineProfile.js';
 
+import { ConsentDetails } from './ConsentDetails.js';
+
 /**
  * Returns a function to await before any AI call. It asks for consent if there is none, and
  * resolves to whether the call may go ahead. It rejects when the consent cannot be stored.
@@ -21,6 +23,7 @@ export function useEnsureAiConsent() {
     const isGranted = await dialog.confirm({
       title: t('ai.consentTitle'),
       message: t('ai.consentMessage'),
+      content: <ConsentDetails />,
       confirmLabel: t('ai.agree'),
       cancelLabel: t('ai.notNow'),
     });

@@ -1,48 +1,29 @@
-import { useQuery } from '@tanstack/react-query';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
-import { ErrorState } from '../../components/ErrorState.js';
-import { ListRow } from '../../components/ListRow.js';
-import { Skeleton } from '../../components/Skeleton.js';
-import { Text } from '../../components/Text.js';
-import { useFailureMessage } from '../../i18n/useFailureMessage.js';
-import { createId } from '../../services/createId.js';
-import { useServices } from '../../services/ServicesContext.js';
-import { useSync } from '../../sync/SyncProvider.js';
+import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 import { TabScreen } from '../home/TabScreen.js';
 
-export function CoachScreen({ navigation }) {
+import { USAGE_KEY } from './coachCache.js';
+import { NewQuestionCard } from './NewQuestionCard.js';
+import { RecentThreads } from './RecentThreads.js';
+import { StarterQuestions } from './StarterQuestions.js';
+import { useAskCoach } from './useAskCoach.js';
+import { useRecentThreads } from './useThreads.js';
+
+export function CoachScreen() {
   const { t } = useTranslation();
-  const { coachRepository } = useServices();
-  const { userId } = useSync();
-  const getFailureMessage = useFailureMessage();
-  const threads = useQuery({
-    queryKey: ['coach', 'threads'],
-    queryFn: () => coachRepository.fetchThreads(userId),
-  });
-  const openThread = (threadId) => navigation.navigate('Conversation', { threadId });
+  const queryClient = useQueryClient();
+  const { startThread } = useAskCoach();
+  const recentThreads = useRecentThreads();
+  const refresh = usePullToRefresh(() =>
+    Promise.all([recentThreads.refetch(), queryClient.invalidateQueries({ queryKey: USAGE_KEY })]),
+  );
   return (
-    <TabScreen title={t('home.tabs.Coach')}>
-      <Card>
-        <Text variant="heading">{t('coach.prompt')}</Text>
-        <Button label={t('coach.ask')} onPress={() => openThread(createId())} />
-      </Card>
-      {threads.isPending && <Skeleton />}
-      {threads.isError && (
-        <ErrorState message={getFailureMessage(threads.error)} onRetry={threads.refetch} />
-      )}
-      {threads.data?.map((thread) => (
-        <Card key={thread.id} isList>
-          <ListRow
-            icon={MessageCircle}
-            title={thread.title}
-            onPress={() => openThread(thread.id)}
-          />
-        </Card>
-      ))}
+    <TabScreen title={t('home.tabs.Coach')} refresh={refresh}>
+      <NewQuestionCard onAsk={startThread} />
+      <StarterQuestions onAsk={startThread} />
+      <RecentThreads {...recentThreads} />
     </TabScreen>
   );
 }

@@ -1,87 +1,79 @@
-import { filterSessionsByPeriod, getToday, summarizeSessions } from '@baulkline/domain';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useState } from 'react';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '../../components/Banner.js';
-import { Card } from '../../components/Card.js';
-import { Field } from '../../components/Field.js';
+import { EmptyState } from '../../components/EmptyState.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
-import { Text } from '../../components/Text.js';
-import { useToastAction } from '../../components/useToastAction.js';
-import { useGetRequestLocale } from '../../i18n/useLocale.js';
-import { createId } from '../../services/createId.js';
-import { useServices } from '../../services/ServicesContext.js';
-import { useSync } from '../../sync/SyncProvider.js';
-import { useProfile } from '../../sync/useRecords.js';
-import { useEnsureAiConsent } from '../ai/useEnsureAiConsent.js';
-import { useActivePlan } from '../plans/usePlans.js';
-import { useLoggedSessions } from '../sessions/useLoggedSessions.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 
+import { Composer } from './Composer.js';
+import { MessageAllowance } from './MessageAllowance.js';
+import { MessageList } from './MessageList.js';
+import { QueryPlaceholder } from './QueryPlaceholder.js';
+import { useAskCoach } from './useAskCoach.js';
+import { useConversation } from './useConversation.js';
+import { useDeleteActions } from './useDeleteActions.js';
+import { useFollowListEnd } from './useFollowListEnd.js';
+
+/** `route.params.thread` is `{ id, title, topic }`. */
 export function ConversationScreen({ route }) {
-  const { threadId } = route.params;
+  const { thread } = route.params;
   const { t } = useTranslation();
-  const { callables, coachRepository } = useServices();
-  const { userId } = useSync();
-  const { level } = useProfile();
-  const sessions = useLoggedSessions();
-  const activePlan = useActivePlan();
-  const queryClient = useQueryClient();
-  const ensureAiConsent = useEnsureAiConsent();
-  const getRequestLocale = useGetRequestLocale();
-  const [text, setText] = useState('');
-  const [streamedText, setStreamedText] = useState('');
-  const messages = useQuery({
-    queryKey: ['coach', threadId],
-    queryFn: () => coachRepository.fetchMessages(userId, threadId),
+  const isOnline = useIsOnline();
+  const { items, query, isSending } = useConversation(thread.id);
+  const { continueThread, retryMessage } = useAskCoach();
+  const { deleteThread, deleteUnsentMessage } = useDeleteActions(thread.id, {
+    isLocalOnly: query.isSuccess && items.every(({ type }) => type === 'unsent'),
+    itemCount: items.length,
   });
+  const scroll = useFollowListEnd();
 
-  const send = useToastAction(async () => {
-    if (await ensureAiConsent()) {
-      const recentStats = summarizeSessions(filterSessionsByPeriod(sessions, getToday(), 30));
-      const context = {
-        ...getRequestLocale(),
-        topic: 'general',
-        level,
-        recentStats,
-        activePlanSummary: activePlan?.title ?? null,
-      };
-      setStreamedText('');
-      await callables.stream(
-        'coachSend',
-        { threadId, messageId: createId(), text, context },
-        { onChunk: (chunk) => setStreamedText((current) => current + chunk) },
-      );
-      await queryClient.invalidateQueries({ queryKey: ['coach'] });
-      setText('');
-    }
-  });
+  function sendQuestion(question) {
+    scroll.followEnd();
+    continueThread({ thread, ...question });
+  }
 
-  const sendButton = (
+  const deleteButton = (
     <IconButton
-      icon={SendHorizontal}
-      color="accent"
-      label={t('coach.send')}
-      isDisabled={text.trim() === ''}
-      onPress={send.run}
+      icon={Trash2}
+      color="textSecondary"
+      size={20}
+      label={t('coach.deleteThread')}
+      isDisabled={isSending}
+      onPress={deleteThread}
     />
   );
+  const footer = (
+    <>
+      {isOnline ? <MessageAllowance /> : <OfflineBanner message={t('coach.offline')} />}
+      <Composer
+        threadId={thread.id}
+        placeholder={t('coach.followUpPlaceholder')}
+        isSending={isSending}
+        onSend={sendQuestion}
+      />
+    </>
+  );
+  const unsentProps = {
+    isRetryDisabled: isSending || !isOnline,
+    onRetry: retryMessage,
+    onDelete: deleteUnsentMessage,
+  };
   return (
-    <Screen
-      title={t('home.tabs.Coach')}
-      footer={
-        <Field label={t('coach.ask')} value={text} onChangeText={setText} trailing={sendButton} />
-      }
-    >
-      <OfflineBanner message={t('coach.offline')} />
-      {messages.data?.map((message) => (
-        <Card key={message.id} isSelected={message.role === 'user'}>
-          <Text>{message.text}</Text>
-        </Card>
-      ))}
-      {send.isPending && <Text>{streamedText}</Text>}
+    <Screen title={thread.title} headerTrailing={deleteButton} footer={footer} isScrollable={false}>
+      {items.length > 0 ? (
+        <MessageList items={items} query={query} scroll={scroll} unsentProps={unsentProps} />
+      ) : (
+        <QueryPlaceholder query={query}>
+          <EmptyState
+            icon={MessageCircle}
+            title={t('coach.noMessagesTitle')}
+            message={t('coach.noMessagesMessage')}
+          />
+        </QueryPlaceholder>
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,7 @@
+import { ConversationListScreen } from './ConversationListScreen.js';
 import { ConversationScreen } from './ConversationScreen.js';
 
-export const coachRoutes = { Conversation: ConversationScreen };
+export const coachRoutes = {
+  Conversation: ConversationScreen,
+  ConversationList: ConversationListScreen,
+};

@@ -1,7 +1,18 @@
 export const ai = {
   consentTitle: 'Turn on the AI coach?',
   consentMessage:
-    'Your questions, level, training results, plan, check-ins and saved tournament details are sent to an AI service to write replies, plans and pep talks. Your name and e-mail address are not. You can turn this off in Settings.',
+    'An AI service writes your replies, plans and pep talks. You can turn it off in Settings.',
+  consentDetails: {
+    sent: {
+      title: 'What is sent',
+      message: 'Your questions, level, training results, plan, check-ins and tournament details.',
+    },
+    notSent: { title: 'What isn’t', message: 'The name and e-mail address on your account.' },
+    accuracy: {
+      title: 'It can be wrong',
+      message: 'It isn’t medical advice. You can report anything it writes.',
+    },
+  },
   agree: 'I agree',
   notNow: 'Not now',
   report: 'Report a problem',

@@ -1,7 +1,18 @@
 export const ai = {
   consentTitle: 'Włączyć trenera AI?',
   consentMessage:
-    'Twoje pytania, poziom, wyniki treningów, plan, oceny pewności siebie i dane zapisanych turniejów trafiają do usługi AI, która pisze odpowiedzi, plany i słowa otuchy. Imię i adres e-mail nie są wysyłane. Możesz to wyłączyć w ustawieniach.',
+    'Odpowiedzi, plany i słowa otuchy pisze usługa AI. Możesz ją wyłączyć w ustawieniach.',
+  consentDetails: {
+    sent: {
+      title: 'Co wysyłamy',
+      message: 'Twoje pytania, poziom, wyniki, plan, oceny pewności siebie i dane turnieju.',
+    },
+    notSent: { title: 'Czego nie wysyłamy', message: 'Imienia ani adresu e-mail z Twojego konta.' },
+    accuracy: {
+      title: 'AI może się mylić',
+      message: 'To nie porada lekarska. Każdy tekst możesz zgłosić.',
+    },
+  },
   agree: 'Zgadzam się',
   notNow: 'Nie teraz',
   report: 'Zgłoś problem',

@@ -1,0 +1,25 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow } from '../../components/ListRow.js';
+
+const DETAIL_ICONS = { sent: ChartLine, notSent: EyeOff, accuracy: Sparkles };
+
+export function ConsentDetails() {
+  const { t } = useTranslation();
+  return (
+    <View>
+      {Object.entries(DETAIL_ICONS).map(([name, icon]) => (
+        <ListRow
+          key={name}
+          icon={icon}
+          title={t(`ai.consentDetails.${name}.title`)}
+          subtitle={t(`ai.consentDetails.${name}.message`)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { ScrollView } from 'react-native';
+
+import { ErrorState } from '../../components/ErrorState.js';
+import { listContentStyle } from '../../components/Screen.js';
+import { Skeleton } from '../../components/Skeleton.js';
+import { useFailureMessage } from '../../i18n/useFailureMessage.js';
+import { getFailureReason } from '../../services/failures.js';
+
+/** Stands for a list with no rows: its loading state, its failure, or else `children`. */
+export function QueryPlaceholder({ query, children }) {
+  const getFailureMessage = useFailureMessage();
+  return (
+    <ScrollView contentContainerStyle={[listContentStyle, { flexGrow: 1 }]}>
+      {query.isPending && <Skeleton />}
+      {query.isLoadingError && (
+        <ErrorState
+          isOffline={getFailureReason(query.error) === 'offline'}
+          message={getFailureMessage(query.error)}
+          onRetry={() => query.refetch()}
+        />
+      )}
+      {query.data !== undefined && children}
+    </ScrollView>
+  );
+}
