@@ -1,10 +1,10 @@
-export const BALL_POINTS = { red: 1, yellow: 2, green: 3, brown: 4, blue: 5, pink: 6, black: 7 };
+export const POINTS_BY_BALL = { red: 1, yellow: 2, green: 3, brown: 4, blue: 5, pink: 6, black: 7 };
 
 const RED_COUNT = 15;
-const COLORS = Object.keys(BALL_POINTS).slice(1);
+const COLORS = Object.keys(POINTS_BY_BALL).slice(1);
 
 export function calculateBreakPoints(balls) {
-  return balls.reduce((sum, ball) => sum + BALL_POINTS[ball], 0);
+  return balls.reduce((sum, ball) => sum + POINTS_BY_BALL[ball], 0);
 }
 
 /**

@@ -45,6 +45,13 @@ export function setResultCount(result, field, text) {
   return { ...result, [field]: text, shots: [] };
 }
 
+/** Attempts beyond `targetAttempts` meet the target only at the target's rate or better. */
+export function isDrillTargetMet({ targetAttempts, targetSuccesses }, { attempts, successes }) {
+  return targetSuccesses === null
+    ? attempts >= targetAttempts
+    : successes * targetAttempts >= targetSuccesses * Math.max(targetAttempts, attempts);
+}
+
 /** Returns one boolean an attempt of a valid result. Typed counts have no order, and come first. */
 export function listShotOutcomes({ attempts, successes, shots }) {
   const typedSuccessCount = Number(successes) - shots.filter(Boolean).length;

@@ -13,8 +13,8 @@ import { useToastAction } from '../../components/useToastAction.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useRecord } from '../../sync/useRecords.js';
 
-import { SessionSummary } from './detail/SessionSummary.js';
 import { createDeleteSessionChanges } from './sessionChanges.js';
+import { SessionSummary } from './SessionSummary.js';
 
 export function SessionDetailScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { BALL_POINTS, listLegalNextBalls } from '@baulkline/domain';
+import { POINTS_BY_BALL, listLegalNextBalls } from '@baulkline/domain';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { playHaptic } from '../../../services/haptics.js';
-import { ballColors, MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens.js';
+import { ballColors, colors, MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens.js';
 
 const BALL_SIZE = 42;
 const LIGHT_BALLS = ['yellow', 'green', 'pink'];
@@ -32,7 +32,7 @@ export const BallKeypad = memo(function BallKeypad({ balls, updateValues }) {
   return (
     <>
       <Row gap="none" justify="center" shouldWrap style={styles.keypad}>
-        {Object.entries(BALL_POINTS).map(([ball, points]) => (
+        {Object.entries(POINTS_BY_BALL).map(([ball, points]) => (
           <Touchable
             key={ball}
             label={t('sessions.potBall', { ball: getBallName(ball), points })}
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     height: 16,
     borderRadius: 8,
     borderWidth: StyleSheet.hairlineWidth,
-    borderColor: ballColors.white,
+    borderColor: colors.textSecondary,
   },
 });

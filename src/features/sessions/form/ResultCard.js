@@ -95,7 +95,7 @@ export const ResultCard = memo(function ResultCard({
           style={styles.remove}
         />
       </Row>
-      <Row align="flex-start">
+      <Row align="flex-start" justify="space-between">
         {renderStepper('successes', t('sessions.successes'), successesError)}
         {renderStepper('attempts', t('sessions.attempts'), attemptsError)}
       </Row>
@@ -116,7 +116,7 @@ export const ResultCard = memo(function ResultCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.sm, paddingHorizontal: spacing.md },
-  stepper: { flex: 1 },
+  stepper: { flex: 1, maxWidth: 144 },
   remove: { marginRight: -spacing.sm },
   score: { marginBottom: -spacing.md },
 });

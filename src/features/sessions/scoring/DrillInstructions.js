@@ -1,24 +1,30 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon.js';
-import { Row } from '../../../components/Layout.js';
+import { Column, Row } from '../../../components/Layout.js';
 import { TableDiagram } from '../../../components/TableDiagram.js';
 import { Text } from '../../../components/Text.js';
 
+// On a short phone this shrinks the diagram, so that the success rule shows without scrolling.
+const DIAGRAM_WIDTH_PER_WINDOW_HEIGHT = 0.42;
+
 export const DrillInstructions = memo(function DrillInstructions({ drill }) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const { name, layout, description, success } = drill;
   return (
-    <>
+    <Column gap="sm">
       <Text role="heading" variant="title">
         {name}
       </Text>
       {layout && (
-        <TableDiagram layout={layout} description={t('sessions.scoring.diagram', { name })} />
+        <View style={[styles.diagram, { maxWidth: height * DIAGRAM_WIDTH_PER_WINDOW_HEIGHT }]}>
+          <TableDiagram layout={layout} description={t('sessions.scoring.diagram', { name })} />
+        </View>
       )}
-      <Text color="textSecondary">{description || t('sessions.scoring.noInstructions')}</Text>
       {Boolean(success) && (
         <Row
           accessible
@@ -30,6 +36,9 @@ export const DrillInstructions = memo(function DrillInstructions({ drill }) {
           <Text variant="label">{success}</Text>
         </Row>
       )}
-    </>
+      <Text color="textSecondary">{description || t('sessions.scoring.noInstructions')}</Text>
+    </Column>
   );
 });
+
+const styles = StyleSheet.create({ diagram: { width: '100%', alignSelf: 'center' } });

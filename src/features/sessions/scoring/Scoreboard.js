@@ -1,4 +1,9 @@
-import { calculateSuccessRate, findLastDrillRate, listShotOutcomes } from '@baulkline/domain';
+import {
+  calculateSuccessRate,
+  findLastDrillRate,
+  isDrillTargetMet,
+  listShotOutcomes,
+} from '@baulkline/domain';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
@@ -6,37 +11,24 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Column, Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { useFormat } from '../../../i18n/useFormat.js';
-import { spacing } from '../../../theme/tokens.js';
+import { colors, spacing } from '../../../theme/tokens.js';
 import { useLoggedSessions } from '../useLoggedSessions.js';
 
 import { ShotIndicators } from './ShotIndicators.js';
-
-function describeTarget(t, { targetAttempts, targetSuccesses }, counts) {
-  if (targetSuccesses === null) {
-    const attempts = t('common.attempts', { count: targetAttempts });
-    const isMet = counts.attempts >= targetAttempts;
-    return { isMet, text: isMet ? t('sessions.scoring.attemptsPlayed', { attempts }) : attempts };
-  }
-  const target = { successes: targetSuccesses, attempts: targetAttempts };
-  // Extra attempts count only while the rate is at least the target's.
-  const isMet =
-    counts.successes * targetAttempts >=
-    targetSuccesses * Math.max(targetAttempts, counts.attempts);
-  const text = isMet
-    ? t('sessions.scoring.targetMet', target)
-    : t('sessions.scoring.target', target);
-  return { isMet, text };
-}
 
 /** The running score of `result`, whose numeric form is `counts`, beside its last rate and target. */
 export function Scoreboard({ result, counts }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
   const sessions = useLoggedSessions();
-  const { drillId } = result;
+  const { drillId, targetAttempts, targetSuccesses } = result;
   const lastRate = useMemo(() => findLastDrillRate(sessions, drillId), [sessions, drillId]);
   const rate = calculateSuccessRate([counts]);
-  const target = describeTarget(t, result, counts);
+  const isTargetMet = isDrillTargetMet(result, counts);
+  const target =
+    targetSuccesses === null
+      ? t('common.attempts', { count: targetAttempts })
+      : t('sessions.score', { successes: targetSuccesses, attempts: targetAttempts });
   const scoreLabel = t('sessions.score', counts);
 
   useEffect(() => {
@@ -65,16 +57,25 @@ export function Scoreboard({ result, counts }) {
           </Text>
         </Column>
       </Row>
-      <Text variant="label" color={target.isMet ? 'success' : 'textSecondary'}>
-        {target.text}
+      <Text variant="label" color={isTargetMet ? 'success' : 'textSecondary'}>
+        {isTargetMet
+          ? t('sessions.scoring.targetMet', { target })
+          : t('sessions.scoring.target', { target })}
       </Text>
-      <ShotIndicators outcomes={listShotOutcomes(result)} targetAttempts={result.targetAttempts} />
+      <ShotIndicators outcomes={listShotOutcomes(result)} targetAttempts={targetAttempts} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  board: { marginBottom: spacing.xs },
+  // The border lies on the footer's top edge, where the instructions scroll out of view.
+  board: {
+    marginTop: -spacing.md,
+    marginBottom: spacing.xs,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   successes: { lineHeight: 58 },
   lastRate: { textAlign: 'right' },
 });

@@ -1,4 +1,4 @@
-import { isPersonalBestBreak } from '@baulkline/domain';
+import { calculateSuccessRate, isPersonalBestBreak } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -6,27 +6,33 @@ import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../../components/Card.js';
-import { Column, Row } from '../../../components/Layout.js';
-import { SectionTitle } from '../../../components/SectionTitle.js';
-import { Tag } from '../../../components/Tag.js';
-import { Text } from '../../../components/Text.js';
-import { useFormat } from '../../../i18n/useFormat.js';
-import { useIsRecordPending, useRecord } from '../../../sync/useRecords.js';
-import { ResultRow } from '../ResultRow.js';
-import { useLoggedSessions } from '../useLoggedSessions.js';
-import { useSessionTitle } from '../useSessionTitle.js';
+import { Card } from '../../components/Card.js';
+import { Column, Row } from '../../components/Layout.js';
+import { SectionTitle } from '../../components/SectionTitle.js';
+import { Tag } from '../../components/Tag.js';
+import { Text } from '../../components/Text.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { useIsRecordPending, useRecord } from '../../sync/useRecords.js';
+import { StatTiles } from '../progress/StatTiles.js';
 
-import { SessionStats } from './SessionStats.js';
+import { ResultRow } from './ResultRow.js';
+import { useLoggedSessions } from './useLoggedSessions.js';
+import { useSessionTitle } from './useSessionTitle.js';
 
 export function SessionSummary({ session }) {
   const { t } = useTranslation();
-  const { formatDate, formatMinutes } = useFormat();
+  const { formatDate, formatMinutes, formatPercent } = useFormat();
   const navigation = useNavigation();
   const title = useSessionTitle(session.plannedSessionId);
   const isPlanned = useRecord('plannedSessions', session.plannedSessionId) !== null;
   const isPending = useIsRecordPending('loggedSessions', session.id);
   const isPersonalBest = isPersonalBestBreak(session, useLoggedSessions());
+  const rate = calculateSuccessRate(session.results);
+  const stats = [
+    { label: t('sessions.successRate'), value: rate === null ? null : formatPercent(rate) },
+    { label: t('sessions.detail.break'), value: session.highestBreak },
+    { label: t('sessions.detail.confidence'), value: `${session.confidence}/10` },
+  ];
   return (
     <>
       <Column gap="xs">
@@ -43,11 +49,9 @@ export function SessionSummary({ session }) {
         {isPersonalBest && (
           <Tag icon={Trophy} color="success" label={t('sessions.detail.personalBest')} />
         )}
-        {isPending && (
-          <Tag icon={CloudUpload} color="warning" label={t('sessions.detail.unsynced')} />
-        )}
+        {isPending && <Tag icon={CloudUpload} color="warning" label={t('progress.notSynced')} />}
       </Row>
-      <SessionStats session={session} />
+      <StatTiles stats={stats} />
       <SectionTitle title={t('sessions.detail.drills')} />
       <Card isList={session.results.length > 0}>
         {session.results.map((result, index) => (
