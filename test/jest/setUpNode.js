@@ -1,4 +1,7 @@
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/stackConfig.js';
+import { testFetch } from '../support/testFetch.js';
+
+globalThis.fetch = testFetch.fetch;
 
 // The Admin SDK reads these to find the emulators.
 Object.assign(process.env, {

@@ -2,14 +2,22 @@ const nodeFetch = globalThis.nodeNetworkGlobals?.fetch ?? globalThis.fetch;
 
 let interceptor = null;
 
+// Node's own json() builds arrays outside Jest's sandbox. They fail Firestore's
+// `instanceof Array` check when a pulled record is pushed again.
+async function fetchIntoSandbox(url, options) {
+  const response = await nodeFetch(url, options);
+  response.json = async () => JSON.parse(await response.text());
+  return response;
+}
+
 function isAdminRequest(options) {
   return new Headers(options?.headers).get('Authorization') === 'Bearer owner';
 }
 
-/** The `fetch` of phone tests. Requests from dev/emulatorAdmin.js are never intercepted. */
+/** The `fetch` of Jest tests. Requests from dev/emulatorAdmin.js are never intercepted. */
 export const testFetch = {
   fetch(url, options) {
-    const sendRequest = () => nodeFetch(url, options);
+    const sendRequest = () => fetchIntoSandbox(url, options);
     return interceptor && !isAdminRequest(options)
       ? interceptor({ url: String(url), options, sendRequest })
       : sendRequest();
