@@ -15,7 +15,7 @@ import {
 } from './chart/chartGeometry.js';
 import { ChartReadout } from './chart/ChartReadout.js';
 import { ChartSeries } from './chart/ChartSeries.js';
-import { useTouchX } from './chart/useTouchX.js';
+import { useHorizontalTouch } from './chart/useHorizontalTouch.js';
 
 /**
  * Plots `series` on a time axis from `startDate` to `endDate`, and values from `minimum` to
@@ -29,11 +29,19 @@ export function LineChart({
   formatPointValue = formatValue,
   ...domain
 }) {
-  const { formatRelativeDate } = useFormat();
+  const { formatDate } = useFormat();
   const [width, setWidth] = useState(0);
-  const [touchX, responderProps] = useTouchX();
+  const [touchedDate, setTouchedDate] = useState(null);
   const scales = createScales({ width, ...domain });
-  const selectedDate = touchX === null ? null : findNearestDate(series, touchX, scales);
+  const responderProps = useHorizontalTouch({
+    onTouch: (x) => setTouchedDate(findNearestDate(series, x, scales)),
+    onCancel: () => setTouchedDate(null),
+  });
+  // The touched day may have left the chart with a change of range.
+  const hasTouchedPoint = series.some(({ points }) =>
+    points.some(({ date }) => date === touchedDate),
+  );
+  const selectedDate = hasTouchedPoint ? touchedDate : null;
   const getMarkedPoint = ({ points }) =>
     selectedDate ? points.find((point) => point.date === selectedDate) : points.at(-1);
 
@@ -42,7 +50,7 @@ export function LineChart({
       const valueText = formatPointValue(getMarkedPoint(line).value);
       return line.label ? `${line.label} ${valueText}` : valueText;
     });
-    return [formatRelativeDate(selectedDate), ...values].join(' · ');
+    return [formatDate(selectedDate, 'short'), ...values].join(' · ');
   }
 
   return (

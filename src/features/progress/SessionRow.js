@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card.js';
-import { Column, Row } from '../../components/Layout.js';
+import { Row } from '../../components/Layout.js';
 import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
@@ -30,20 +30,22 @@ export const SessionRow = memo(function SessionRow({ session }) {
       style={styles.card}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     >
-      <Row>
-        <Column gap="xs" align="flex-start" isFlexible>
-          <Text variant="strong">{formatRelativeDate(session.date)}</Text>
-          <Text variant="caption" color="textSecondary">
-            {details.filter(Boolean).join(' · ')}
-          </Text>
-          {isPending && <Tag icon={CloudUpload} color="warning" label={t('progress.notSynced')} />}
-        </Column>
+      <Row justify="space-between">
+        <Text variant="strong">{formatRelativeDate(session.date)}</Text>
         <RateSummary rate={calculateSuccessRate(session.results)} />
       </Row>
+      <Text variant="caption" color="textSecondary">
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+      {isPending && (
+        <Row>
+          <Tag icon={CloudUpload} color="warning" label={t('progress.notSynced')} />
+        </Row>
+      )}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md, paddingRight: spacing.md },
+  card: { gap: spacing.xs, paddingVertical: spacing.md, paddingRight: spacing.md },
 });

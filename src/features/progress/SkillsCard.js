@@ -2,7 +2,7 @@ import { CATEGORIES, findWeakestCategory, suggestDrillForCategory } from '@baulk
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '../../components/Card.js';
 import { Column, Row } from '../../components/Layout.js';
@@ -16,14 +16,26 @@ import { useCatalogDrills } from '../drills/useDrills.js';
 
 import { CardTitle } from './CardTitle.js';
 
+const NAME_WIDTH = 132;
+
 function SkillRow({ category, rate, isWeakest }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
+  const { fontScale } = useWindowDimensions();
   const name = t(`common.categories.${category}`);
   const rateText = rate === null ? null : formatPercent(rate);
   return (
-    <Row accessible role="group" aria-label={`${name}: ${rateText ?? t('progress.noValue')}`}>
-      <Text variant="label" color={rateText ? 'textPrimary' : 'textSecondary'} style={styles.name}>
+    <Row
+      shouldWrap
+      accessible
+      role="group"
+      aria-label={`${name}: ${rateText ?? t('progress.noValue')}`}
+    >
+      <Text
+        variant="label"
+        color={rateText ? 'textPrimary' : 'textSecondary'}
+        style={{ width: NAME_WIDTH * fontScale }}
+      >
         {name}
       </Text>
       <ProgressBar label={name} fraction={(rate ?? 0) / 100} style={styles.bar} />
@@ -74,8 +86,7 @@ export function SkillsCard({ successRateByCategory }) {
 }
 
 const styles = StyleSheet.create({
-  name: { width: 132 },
-  bar: { flex: 1 },
+  bar: { flexGrow: 1, flexBasis: 32 },
   rate: { minWidth: 52, flexShrink: 0, textAlign: 'right' },
   suggestion: {
     paddingTop: spacing.md,
