@@ -1,31 +1,16 @@
-import { CATEGORIES, findCatalogDrill, MAX_DRILL_ATTEMPTS } from '@baulkline/domain';
+import { findCatalogDrill, MAX_DRILL_ATTEMPTS } from '@baulkline/domain';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
-import { ChipGroup } from '../../components/Chip.js';
-import { Field, FieldFrame } from '../../components/Field.js';
+import { Field } from '../../components/Field.js';
 import { FieldError } from '../../components/FieldError.js';
 import { Screen } from '../../components/Screen.js';
 import { Stepper } from '../../components/Stepper.js';
 
+import { CategoryField } from './CategoryField.js';
 import { DiagramField } from './DiagramField.js';
 import { useDrillForm } from './useDrillForm.js';
-
-function CategoryField({ form }) {
-  const { t } = useTranslation();
-  const label = t('drills.form.category');
-  return (
-    <FieldFrame label={label} error={form.getError('category')}>
-      <ChipGroup
-        label={label}
-        options={CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) }))}
-        value={form.values.category}
-        onChange={(category) => form.setValue('category', category)}
-      />
-    </FieldFrame>
-  );
-}
 
 export function DrillFormScreen({ route }) {
   const { t } = useTranslation();

@@ -15,6 +15,7 @@ import { spacing } from '../../theme/tokens.js';
 import { summarizeDrill } from './describeDrill.js';
 import { DrillFilters } from './DrillFilters.js';
 import { DrillRow } from './DrillRow.js';
+import { useCategoryNames } from './useCategoryNames.js';
 
 const NO_FILTERS = { query: '', category: null, level: null };
 // Filtering replaces the rows, so there is no visible row to keep in position.
@@ -53,12 +54,11 @@ export function DrillList({ drills, hasLevelFilter, Action, refresh }) {
   const listRef = useRef(null);
   const [filters, setFilters] = useState(NO_FILTERS);
   const deferredFilters = useDeferredValue(filters);
-  const items = useMemo(() => {
-    const categoryNames = Object.fromEntries(
-      CATEGORIES.map((category) => [category, t(`common.categories.${category}`)]),
-    );
-    return listItems(filterDrills(drills, deferredFilters, categoryNames), categoryNames);
-  }, [deferredFilters, drills, t]);
+  const categoryNames = useCategoryNames();
+  const items = useMemo(
+    () => listItems(filterDrills(drills, deferredFilters, categoryNames), categoryNames),
+    [categoryNames, deferredFilters, drills],
+  );
 
   function changeFilters(changes) {
     setFilters({ ...filters, ...changes });

@@ -1,0 +1,21 @@
+import { CATEGORIES } from '@baulkline/domain';
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup } from '../../components/Chip.js';
+import { FieldFrame } from '../../components/Field.js';
+
+/** Edits the `category` value of a `useForm` form. */
+export function CategoryField({ form, hint }) {
+  const { t } = useTranslation();
+  const label = t('drills.form.category');
+  return (
+    <FieldFrame label={label} hint={hint} error={form.getError('category')}>
+      <ChipGroup
+        label={label}
+        options={CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) }))}
+        value={form.values.category}
+        onChange={(category) => form.setValue('category', category)}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,12 @@
+import { CATEGORIES } from '@baulkline/domain';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** Returns each category's name in the app's language, keyed by category. */
+export function useCategoryNames() {
+  const { t } = useTranslation();
+  return useMemo(
+    () => Object.fromEntries(CATEGORIES.map((value) => [value, t(`common.categories.${value}`)])),
+    [t],
+  );
+}
