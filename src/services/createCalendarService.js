@@ -62,13 +62,13 @@ async function findOwnEventById(event) {
 }
 
 async function findOwnEventByDate(event) {
-  const calendars = await listWritableCalendars();
-  if (calendars.length === 0) {
-    return null;
-  }
   const { startDate, endDate } = getAllDayRange(event);
-  const nativeEvents = await Calendar.listEvents(calendars, startDate, endDate);
-  return nativeEvents.find((nativeEvent) => hasMarker(nativeEvent, event));
+  const calendars = await listWritableCalendars();
+  // The module's own listEvents returns events whose `update` does not serialize dates.
+  const eventLists = await Promise.all(
+    calendars.map((calendar) => calendar.listEvents(startDate, endDate)),
+  );
+  return eventLists.flat().find((nativeEvent) => hasMarker(nativeEvent, event));
 }
 
 // The id alone is not enough. An event synced from another phone has a new one, and on iOS the

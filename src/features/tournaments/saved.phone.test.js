@@ -195,7 +195,7 @@ describe('reminders', () => {
     const { push, listing } = await renderWithSaved({ reminder: true });
     await expectReminders(push, [listing]);
 
-    await press('Open Settings');
+    await press('Profile and settings');
     await setSwitch('Tournament reminders', false);
 
     await expectReminders(push, []);

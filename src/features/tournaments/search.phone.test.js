@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import { Share } from 'react-native';
+import { Share, StyleSheet } from 'react-native';
 
 import {
   createTestTournaments,
@@ -17,9 +17,20 @@ const tournaments = createTestTournaments();
 
 afterEach(tournaments.deleteAll);
 
+// FlashList recycles its cells, so their order in the tree is not their order on the screen.
+function getCellTop(element) {
+  return StyleSheet.flatten(element.props.style)?.top ?? getCellTop(element.parent);
+}
+
+function listResultNames() {
+  return screen
+    .queryAllByText(/^\w+ Cup$/)
+    .sort((first, second) => getCellTop(first) - getCellTop(second))
+    .map((text) => text.props.children);
+}
+
 function expectResults(names) {
-  const listNames = () => screen.queryAllByText(/^\w+ Cup$/).map((text) => text.props.children);
-  return waitFor(() => expect(listNames()).toEqual(names));
+  return waitFor(() => expect(listResultNames()).toEqual(names));
 }
 
 function isSearchRequest({ url, options }) {
@@ -40,8 +51,7 @@ describe('search', () => {
 
     await press('Near my city: lodz', 'checkbox');
 
-    await waitFor(() => expect(screen.queryByText('In lodz')).toBeNull());
-    expect(screen.getByText('Coming up')).toBeOnTheScreen();
+    await expectResults(['Away Cup', 'Home Cup']);
   });
 
   test('hides drafts, withdrawn and past tournaments, but not one in progress', async () => {
