@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Touchable } from '../../components/Touchable.js';
+import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens.js';
+import { useFormatDates } from '../tournaments/useFormatDates.js';
+
+import { ListingSummary } from './ListingSummary.js';
+import { useListingMenu } from './useListingMenu.js';
+
+function ListingMenuButton({ listing }) {
+  const { t } = useTranslation();
+  const { openMenu, isPending } = useListingMenu(listing);
+  return isPending ? (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.accent}
+      style={{ width: MIN_TOUCH_SIZE }}
+    />
+  ) : (
+    <IconButton
+      icon={EllipsisVertical}
+      color="textSecondary"
+      label={t('listings.optionsFor', { name: listing.name })}
+      onPress={openMenu}
+    />
+  );
+}
+
+export function ListingCard({ listing }) {
+  const navigation = useNavigation();
+  const { formatDateRange } = useFormatDates();
+  const lines = [`${listing.city} · ${formatDateRange(listing, 'short')}`];
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        style={styles.summary}
+        onPress={() => navigation.navigate('ListingForm', { listing })}
+      >
+        <ListingSummary listing={listing} lines={lines} />
+      </Touchable>
+      {/* FlashList recycles the card, and a pending write belongs to one listing. */}
+      <ListingMenuButton key={listing.id} listing={listing} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: spacing.xs },
+  summary: { flex: 1, padding: spacing.sm },
+});

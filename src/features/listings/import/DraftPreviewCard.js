@@ -1,0 +1,24 @@
+import { formatTournamentLocation, getOrganiserLink } from '@baulkline/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/Card.js';
+import { spacing } from '../../../theme/tokens.js';
+import { useFormatDates } from '../../tournaments/useFormatDates.js';
+import { ListingSummary } from '../ListingSummary.js';
+
+/** Every field that was read from a row, with the dates spelled out so that a mistake shows. */
+export function DraftPreviewCard({ draft }) {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatDates();
+  const lines = [
+    formatDateRange(draft, 'long'),
+    `${formatTournamentLocation(draft)}, ${t(`common.countries.${draft.country}`)}`,
+    draft.format,
+    getOrganiserLink(draft)?.label,
+  ];
+  return (
+    <Card accessible style={{ padding: spacing.md }}>
+      <ListingSummary listing={draft} lines={lines} />
+    </Card>
+  );
+}

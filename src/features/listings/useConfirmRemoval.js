@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDialog } from '../../components/DialogProvider.js';
+
+/** Returns `confirmRemoval(actionName, listing)`, for the action "withdraw" or "delete". */
+export function useConfirmRemoval() {
+  const { t } = useTranslation();
+  const dialog = useDialog();
+  return (actionName, { name }) =>
+    dialog.confirm({
+      title: t(`listings.${actionName}Title`, { name }),
+      message: t(`listings.${actionName}Message`),
+      confirmLabel: t(`listings.actions.${actionName}`),
+      isDestructive: true,
+    });
+}
