@@ -29,6 +29,13 @@ export function DatePicker({ value, endValue, minDate, maxDate, onChange }) {
   const isOutOfRange = (date) =>
     Boolean((minDate && date < minDate) || (maxDate && date > maxDate));
 
+  function getVariant(date) {
+    if (endValue && date > value && date < endValue) {
+      return 'inRange';
+    }
+    return date === today ? 'outlined' : 'plain';
+  }
+
   function renderMonthButton(icon, label, date) {
     const onPress = () => setVisibleDate(date);
     return (
@@ -51,8 +58,8 @@ export function DatePicker({ value, endValue, minDate, maxDate, onChange }) {
             <DayCircle
               date={date}
               label={formatDate(date, 'weekdayLong')}
-              variant={date === today ? 'outlined' : 'plain'}
-              isSelected={date === value || (Boolean(endValue) && date > value && date <= endValue)}
+              variant={getVariant(date)}
+              isSelected={date === value || date === endValue}
               isDisabled={isOutOfRange(date)}
               onPress={() => onChange(date)}
             />

@@ -1,21 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
+import { colors, MIN_TOUCH_SIZE, tints } from '../theme/tokens.js';
+
 import { AccentFill } from './AccentFill.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { colors, MIN_TOUCH_SIZE, tints } from '../theme/tokens.js';
 
 const DIAMETER = 36;
 const TEXT_COLORS = {
   plain: 'textSecondary',
   outlined: 'textPrimary',
+  inRange: 'accent',
   done: 'success',
   skipped: 'textSecondary',
   missed: 'warning',
 };
 
-/** One day of a CalendarGrid. `variant` is "plain", "outlined", "done", "skipped" or "missed". */
+/** One day of a CalendarGrid. `variant` is a key of TEXT_COLORS. */
 export function DayCircle({ date, label, variant = 'plain', icon, isSelected, ...props }) {
   const Circle = isSelected ? AccentFill : View;
   return (
@@ -53,6 +55,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   outlined: { borderWidth: 1.5, borderColor: colors.accent },
+  inRange: { backgroundColor: tints.accent },
   done: { backgroundColor: tints.success },
   skipped: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textSecondary },
   missed: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.warning },
