@@ -7,15 +7,15 @@ import { Column } from '../../components/Layout.js';
 import { Logo } from '../../components/Logo.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useServices } from '../../services/ServicesContext.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useSyncStatus } from '../../sync/useSyncStatus.js';
 import { colors } from '../../theme/tokens.js';
+import { useSignOut } from '../auth/useSignOut.js';
 
 /** Shown once for each account on a phone, while its history downloads. */
 export function RestoreScreen() {
   const { t } = useTranslation();
-  const { auth } = useServices();
+  const signOut = useSignOut();
   const { engine } = useSync();
   const { pulledRecordCount, pullFailureReason } = useSyncStatus();
 
@@ -25,9 +25,7 @@ export function RestoreScreen() {
       pullFailureReason === 'storage' ? t('home.storageFull') : t('home.restoreFailed');
     return (
       <Screen
-        footer={
-          <Button variant="link" label={t('home.useAnotherAccount')} onPress={auth.signOut} />
-        }
+        footer={<Button variant="link" label={t('home.useAnotherAccount')} onPress={signOut.run} />}
       >
         <ErrorState isOffline={isOffline} message={message} onRetry={() => engine.pullChanges()} />
       </Screen>
