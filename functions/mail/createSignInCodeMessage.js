@@ -25,7 +25,7 @@ function renderHtml(code, language) {
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${subject}</title>
 </head>
-<body style="margin:0">
+<body style="margin:0;background:#0A0F1E">
   <table role="presentation" width="100%" cellpadding="20" cellspacing="0" bgcolor="#0A0F1E">
     <tr><td align="center">
       <div style="max-width:420px;padding:16px 0;font:16px/24px Helvetica,Arial,sans-serif;color:#F4F7FB">

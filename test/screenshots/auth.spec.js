@@ -1,4 +1,7 @@
-import { callAuthAdmin } from '../../dev/emulatorAdmin.js';
+import { SIGN_IN_CODE_INTERVAL_MS } from '@baulkline/domain';
+
+import { callAuthAdmin, writeDocuments } from '../../dev/emulatorAdmin.js';
+import { hashIdentifier } from '../../functions/accounts/hashIdentifier.js';
 import { createSignInCodeMessage } from '../../functions/mail/createSignInCodeMessage.js';
 import { test } from '../support/browserTest.js';
 import { createTestAccount, createTestCredentials } from '../support/createTestAccount.js';
@@ -31,7 +34,7 @@ test('password', async ({ app, capture, page, context }) => {
   await capture('06-reset-sent');
 });
 
-test('sign-up', async ({ app, capture, page }) => {
+test('sign-up', async ({ app, capture, page, context }) => {
   const { t } = app;
   const takenAccount = await createTestAccount();
   await page.goto('/');
@@ -52,6 +55,8 @@ test('sign-up', async ({ app, capture, page }) => {
   await app.press(t('auth.resend'));
   await app.getText(t('auth.verificationSent')).waitFor();
   await capture('10-link-resent');
+  await context.setOffline(true);
+  await capture('10-offline');
 });
 
 test('code', async ({ app, capture, page }) => {
@@ -72,9 +77,15 @@ test('code', async ({ app, capture, page }) => {
   await app.getText(t('auth.checkInbox')).waitFor();
   await capture('13-code-already-sent');
 
+  await writeDocuments([{ path: `signInLimits/${hashIdentifier(email)}`, data: {} }]);
+  await page.clock.setFixedTime(Date.now() + SIGN_IN_CODE_INTERVAL_MS);
+  await app.press(t('auth.resend'));
+  await app.getText(t('auth.codeSent')).waitFor();
+  await capture('14-code-resent');
+
   await page.goto('about:blank');
   await page.setContent(createSignInCodeMessage('40718265', app.language).html);
-  await capture('14-code-message');
+  await capture('15-code-message');
 });
 
 test('expired sign-in', async ({ app, capture, page }) => {
@@ -82,5 +93,5 @@ test('expired sign-in', async ({ app, capture, page }) => {
   await callAuthAdmin('accounts:delete', { localId: userId });
   await page.reload();
   await app.getText(app.t('auth.signInExpired')).waitFor();
-  await capture('15-signed-out');
+  await capture('16-signed-out');
 });

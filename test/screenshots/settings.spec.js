@@ -1,5 +1,6 @@
 import { test } from '../support/browserTest.js';
-import { createTestCredentials } from '../support/createTestAccount.js';
+import { createTestAccount, createTestCredentials } from '../support/createTestAccount.js';
+import { readSignInCode } from '../support/readSignInCode.js';
 
 async function openSettings(app, profile) {
   const account = await app.openHome({ profile: { displayName: 'Marta Kowal', ...profile } });
@@ -101,4 +102,25 @@ test('deletion', async ({ app, capture, page }) => {
   await app.press(t('common.retry'));
   await app.getText(t('settings.deletion.done')).waitFor();
   await capture('20-deleted');
+});
+
+test('an account without a password, and a failing sync', async ({ app, capture, page }) => {
+  const { t } = app;
+  const { email } = await createTestAccount({ password: undefined });
+  await page.goto('/');
+  await app.typeInto(t('auth.email'), email);
+  await app.press(t('auth.requestCode'));
+  await app.getText(t('auth.checkInbox')).waitFor();
+  await app.typeInto(t('auth.code'), readSignInCode(email));
+  await app.press(t('home.openSettings'));
+
+  await page.route('**/databases/**', (route) => route.abort());
+  await app.press(t('settings.sync.now'));
+  await app.getText(t('settings.sync.failed')).waitFor();
+  await capture('21-sync-failed');
+
+  await pressRow(app, 'settings.deletion.title');
+  await app.press(t('settings.deletion.start'));
+  await app.getControl(t('auth.identity.sendCode')).waitFor();
+  await capture('22-confirm-without-password');
 });

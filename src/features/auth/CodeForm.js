@@ -4,6 +4,7 @@ import {
   SIGN_IN_CODE_LIFETIME_MINUTES,
   validateFields,
 } from '@baulkline/domain';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -60,6 +61,7 @@ export function CodeForm({ firstDelivery, submitProps, shouldSubmitWhenComplete,
         {...codeProps}
         label={t('auth.code')}
         hint={t('auth.codeHint', { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
+        placeholder={'–'.repeat(SIGN_IN_CODE_LENGTH)}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
@@ -71,7 +73,7 @@ export function CodeForm({ firstDelivery, submitProps, shouldSubmitWhenComplete,
       <FieldError message={form.formError ?? getFailureMessage(resend.error)} />
       {!isNewCode && <Banner message={t('auth.codeAlreadyRequested')} />}
       {isNewCode && delivery !== firstDelivery && (
-        <Banner color="success" message={t('auth.codeSent')} />
+        <Banner icon={MailCheck} color="success" message={t('auth.codeSent')} />
       )}
       <Button {...submitProps} isLoading={form.isPending} onPress={form.submit} />
       <ResendButton

@@ -1,10 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button.js';
+import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { spacing } from '../../theme/tokens.js';
 
-/** Disabled, with a countdown, until `resendAtMs`. Give it that value as its `key` too. */
+/** A countdown until `resendAtMs`, and then a Button. Give it that value as its `key` too. */
 export function ResendButton({ resendAtMs, ...props }) {
   const { t } = useTranslation();
   const { formatClock } = useFormat();
@@ -19,8 +22,16 @@ export function ResendButton({ resendAtMs, ...props }) {
     }
   }, [isWaiting]);
 
-  const label = isWaiting
-    ? t('auth.resendIn', { time: formatClock(remainingSeconds) })
-    : t('auth.resend');
-  return <Button label={label} isDisabled={isWaiting} {...props} />;
+  if (!isWaiting) {
+    return <Button label={t('auth.resend')} {...props} />;
+  }
+  return (
+    <Text color="textSecondary" isCentered style={styles.countdown}>
+      {t('auth.resendIn', { time: formatClock(remainingSeconds) })}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
+});

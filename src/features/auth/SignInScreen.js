@@ -10,6 +10,7 @@ import { Column, Row } from '../../components/Layout.js';
 import { Logo } from '../../components/Logo.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { spacing } from '../../theme/tokens.js';
 
@@ -21,6 +22,7 @@ export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const { push } = useServices();
   const { hasSignInExpired } = useAuthState();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const form = useSignInForm();
   const openWithEmail = (routeName) =>
     navigation.navigate(routeName, { email: form.emailProps.value });
@@ -34,9 +36,11 @@ export function SignInScreen({ navigation }) {
   return (
     <Screen>
       <Column justify="center" style={styles.content}>
-        <Column style={styles.logo}>
-          <Logo />
-        </Column>
+        {!isKeyboardVisible && (
+          <Column style={styles.logo}>
+            <Logo />
+          </Column>
+        )}
         {hasSignInExpired && <Banner color="accent" message={t('auth.signInExpired')} />}
         <CredentialFields
           emailProps={form.emailProps}

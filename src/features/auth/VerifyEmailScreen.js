@@ -1,15 +1,15 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner.js';
+import { Banner, OfflineBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FieldError } from '../../components/FieldError.js';
 import { Screen } from '../../components/Screen.js';
 import { useToast } from '../../components/ToastProvider.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
 import { useLanguage } from '../../i18n/useLocale.js';
 import { useServices } from '../../services/ServicesContext.js';
@@ -25,7 +25,6 @@ export function VerifyEmailScreen() {
   const { auth } = useServices();
   const { account } = useAuthState();
   const language = useLanguage();
-  const isOnline = useIsOnline();
   const showToast = useToast();
   const getFailureMessage = useFailureMessage('auth');
   const [resendAtMs, setResendAtMs] = useState(0);
@@ -56,7 +55,8 @@ export function VerifyEmailScreen() {
         title={t('auth.verifyTitle')}
         message={t('auth.verifyMessage', { email: account.email })}
       />
-      <Banner message={t(isOnline ? 'auth.unconfirmed' : 'auth.verifyOffline')} />
+      <OfflineBanner message={t('auth.verifyOffline')} />
+      <Banner icon={Hourglass} color="accent" message={t('auth.unconfirmed')} />
     </Screen>
   );
 }

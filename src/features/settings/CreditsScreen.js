@@ -4,8 +4,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Type from 'lucide-react-native/icons/type';
 import { useTranslation } from 'react-i18next';
 
+import { Column } from '../../components/Layout.js';
 import { Logo } from '../../components/Logo.js';
 import { Screen } from '../../components/Screen.js';
+import { spacing } from '../../theme/tokens.js';
 
 import { TopicCards } from './TopicCards.js';
 
@@ -15,7 +17,9 @@ export function CreditsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('settings.credits.title')}>
-      <Logo />
+      <Column style={{ marginBottom: spacing.md }}>
+        <Logo />
+      </Column>
       <TopicCards keyPrefix="settings.credits.sections" iconsByTopic={ICONS_BY_TOPIC} />
     </Screen>
   );

@@ -27,6 +27,16 @@ function waitForSignInScreen() {
   return screen.findByRole('button', { name: 'Sign in' });
 }
 
+async function expireSignInWithPendingWrite() {
+  const app = await openSettings();
+  await renameOffline(app);
+  // The SDK makes this call itself when the server rejects its token.
+  await act(() => endFirebaseSignIn(app.firebase.auth));
+  await waitForSignInScreen();
+  await app.setOnline(true);
+  return app;
+}
+
 function listStoredItems(storage, { userId }) {
   return [...storage.items].filter((item) => item.join().includes(userId));
 }
@@ -96,18 +106,24 @@ describe('sign-out', () => {
   });
 
   test('an expired sign-in keeps the outbox for the next sign-in', async () => {
-    const app = await openSettings();
-    await renameOffline(app);
-    // The SDK makes this call itself when the server rejects its token.
-    await act(() => endFirebaseSignIn(app.firebase.auth));
-    await waitForSignInScreen();
-    await app.setOnline(true);
+    const app = await expireSignInWithPendingWrite();
 
     await act(() => app.auth.signIn(app.account));
 
     await waitFor(async () =>
       expect(await readProfile(app.account)).toMatchObject({ displayName: 'Renamed' }),
     );
+  });
+
+  test('another account sees nothing that an expired sign-in kept', async () => {
+    const app = await expireSignInWithPendingWrite();
+    const nextAccount = await createTestAccount({ profile: { displayName: 'Next Player' } });
+
+    await act(() => app.auth.signIn(nextAccount));
+    await press('Profile and settings');
+
+    expect(await screen.findByText('Next Player')).toBeOnTheScreen();
+    expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
   });
 });
 

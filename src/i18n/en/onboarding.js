@@ -3,7 +3,7 @@ export const onboarding = {
   steps: {
     Name: {
       title: 'Welcome to the table',
-      message: 'Three quick questions, and your coaching is set up.',
+      message: 'Three quick steps, and you’re ready to train.',
     },
     Game: {
       title: 'Where is your game?',
@@ -12,7 +12,7 @@ export const onboarding = {
     City: { title: 'Where do you play?', message: 'Tournaments near you come first.' },
   },
   displayName: 'Your name',
-  displayNameHint: 'A first name or nickname is fine. Other players don’t see it.',
+  displayNameHint: 'A nickname is fine. Other players don’t see it.',
   benefits: {
     plans: { title: 'Plans that fit your week', message: 'Drills for your level, day by day' },
     progress: { title: 'Progress you can see', message: 'Breaks, success rate and confidence' },
@@ -34,6 +34,6 @@ export const onboarding = {
   issues: {
     displayName: { non_empty: 'Tell us what to call you.' },
     level: { picklist: 'Choose the level closest to your game.' },
-    city: { min_length: 'Enter your town or city, in at least {{count}} characters.' },
+    city: { min_length: 'Enter your town or city ({{count}} characters or more).' },
   },
 };

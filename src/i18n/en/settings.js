@@ -16,8 +16,8 @@ export const settings = {
     title: 'Change e-mail',
     current: 'You sign in with this address',
     newEmail: 'New e-mail',
-    hint: 'We’ll send a link there. Nothing changes until you open it.',
-    sent: 'Open the link we sent to {{email}}, then sign in again with that address.',
+    hint: 'Nothing changes until you open the link we send.',
+    sent: 'Open the link we sent to {{email}}, then sign in again with that address. If no link arrives, the address may already have an account.',
   },
   password: {
     change: 'Change password',
@@ -44,7 +44,7 @@ export const settings = {
     retryHint: 'Your training is safe here, and we’ll keep trying',
     now: 'Sync now',
   },
-  export: { title: 'Export my data', hint: 'Everything in your account, as a JSON file' },
+  export: { title: 'Export my data', hint: 'Everything, in one JSON file' },
   version: 'Baulkline {{version}}',
   signOut: 'Sign out',
   signOutWarning: {
@@ -59,7 +59,7 @@ export const settings = {
   deletion: {
     title: 'Delete account',
     heading: 'This can’t be undone',
-    message: 'These are erased from our servers and from this phone:',
+    message: 'Erased from our servers and from this phone:',
     items: {
       account: 'Your profile and sign-in',
       training: 'Plans, drills and logged sessions',
@@ -67,7 +67,7 @@ export const settings = {
       other: 'Saved tournaments, check-ins and breathing runs',
     },
     editorNote:
-      'Tournaments you listed stay in Baulkline with no editor, and nobody can change them. Withdraw any that shouldn’t stay first.',
+      'Tournaments you listed stay in Baulkline with no editor, and nobody can change them. First withdraw any that shouldn’t stay.',
     offline: 'You need a connection to delete your account.',
     start: 'Delete my account',
     confirm: 'Delete for good',
@@ -115,7 +115,7 @@ export const settings = {
       },
       fonts: {
         title: 'Fonts',
-        text: 'Inter by the Inter Project Authors, Rajdhani by Indian Type Foundry and Cinzel by the Cinzel Project Authors, under the SIL Open Font Licence 1.1.',
+        text: 'Inter by the Inter Project Authors, Rajdhani by Indian Type Foundry and Cinzel by the Cinzel Project Authors, under the SIL Open Font License 1.1.',
       },
       icons: { title: 'Icons', text: 'Lucide (lucide.dev), under the ISC licence.' },
     },

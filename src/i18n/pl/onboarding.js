@@ -1,12 +1,12 @@
 export const onboarding = {
   step: 'Krok {{number}} z {{total}}',
   steps: {
-    Name: { title: 'Witaj przy stole', message: 'Trzy krótkie pytania i możesz trenować.' },
+    Name: { title: 'Witaj przy stole', message: 'Trzy kroki i możesz trenować.' },
     Game: {
-      title: 'Jak wygląda Twoja gra?',
-      message: 'Dopasujemy do tego ćwiczenia i turnieje.',
+      title: 'Jak Ci idzie gra?',
+      message: 'Dopasujemy ćwiczenia i turnieje.',
     },
-    City: { title: 'Gdzie grasz?', message: 'Najpierw pokażemy turnieje w Twojej okolicy.' },
+    City: { title: 'Gdzie grasz?', message: 'Najpierw pokażemy turnieje w okolicy.' },
   },
   displayName: 'Twoje imię',
   displayNameHint: 'Wystarczy imię lub pseudonim. Inni gracze go nie widzą.',
@@ -18,8 +18,8 @@ export const onboarding = {
   signedInAs: 'Zalogowano jako {{email}}',
   level: 'Poziom',
   levelDescriptions: {
-    beginner: 'Nauka wbijania. Brejki do około 20.',
-    club: 'Gra w lidze. Brejki od 20 do 50.',
+    beginner: 'Nauka wbijania. Brejki do 20.',
+    club: 'Gra w lidze. Brejki 20–50.',
     advanced: 'Regularne pięćdziesiątki, pogoń za setką.',
   },
   weeklyHours: 'Czas przy stole',

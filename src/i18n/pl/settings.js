@@ -17,12 +17,12 @@ export const settings = {
     current: 'Tym adresem się logujesz',
     newEmail: 'Nowy e-mail',
     hint: 'Wyślemy tam link. Dopóki go nie otworzysz, nic się nie zmieni.',
-    sent: 'Otwórz link wysłany na adres {{email}}, a potem zaloguj się ponownie tym adresem.',
+    sent: 'Otwórz link wysłany na adres {{email}}, a potem zaloguj się ponownie tym adresem. Jeśli link nie dotrze, ten adres może już mieć konto.',
   },
   password: {
     change: 'Zmień hasło',
     add: 'Dodaj hasło',
-    hint: 'Przez link wysłany e-mailem',
+    hint: 'Wyślemy Ci link',
     message:
       'Wyślemy link na adres {{email}}. Po ustawieniu hasła zalogujesz się ponownie na każdym telefonie.',
     sent: 'Link wysłany. Sprawdź pocztę.',
@@ -41,7 +41,7 @@ export const settings = {
     pending_many: '{{count}} zmian czeka na wysłanie',
     failed: 'Synchronizacja nie działa',
     lastSynced: 'Sprawdzono: {{day}}, {{time}}',
-    offlineHint: 'Wznowimy synchronizację, gdy wróci internet',
+    offlineHint: 'Wznowimy, gdy wróci internet',
     retryHint: 'Treningi są bezpieczne, a my próbujemy dalej',
     now: 'Synchronizuj teraz',
   },
