@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '../../components/ErrorState.js';
-import { useFailureMessage } from '../../i18n/useFailureMessage.js';
-import { getFailureReason } from '../../services/failures.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 
-/** Shown when listings cannot be read. A null `error` means that the phone is offline. */
-export function ListingReadError({ error, onRetry }) {
+/** Firestore Lite gives a server error and a lost connection the same code, so NetInfo decides. */
+export function ListingReadError({ onRetry }) {
   const { t } = useTranslation();
-  const getFailureMessage = useFailureMessage();
-  const isOffline = !error || getFailureReason(error) === 'offline';
-  const message = isOffline ? t('tournaments.search.offline') : getFailureMessage(error);
-  return <ErrorState isOffline={isOffline} message={message} onRetry={onRetry} />;
+  const isOnline = useIsOnline();
+  const message = isOnline ? t('tournaments.search.failed') : t('tournaments.search.offline');
+  return <ErrorState isOffline={!isOnline} message={message} onRetry={onRetry} />;
 }

@@ -1,4 +1,4 @@
-import { isTournamentActive } from '@baulkline/domain';
+import { isReminderPossible, isTournamentActive } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { memo } from 'react';
@@ -63,7 +63,7 @@ export const TournamentCard = memo(function TournamentCard({ tournament }) {
           </Text>
           <TournamentTags tournament={tournament} isMoved={Boolean(record?.previousDates)}>
             {isActive && entryFeeText !== '' && <Tag label={entryFeeText} color="textSecondary" />}
-            {isActive && areRemindersEnabled && record?.reminder && (
+            {areRemindersEnabled && record?.reminder && isReminderPossible(tournament) && (
               <Tag icon={Bell} label={t('tournaments.tags.reminder')} color="textSecondary" />
             )}
           </TournamentTags>

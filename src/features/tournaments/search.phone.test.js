@@ -155,6 +155,16 @@ describe('detail', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('https://example.org/test-open');
   });
 
+  test('"Build a plan for it" fills the generator’s target date', async () => {
+    const [listing] = await tournaments.write({ startDate: '2099-11-14', endDate: '2099-11-15' });
+    await renderHome();
+    await openTournament(listing);
+
+    await pressText('Build a plan for it');
+
+    expect(await screen.findByRole('button', { name: /: 14 Nov 2099$/ })).toBeOnTheScreen();
+  });
+
   test('shares the name, dates, location and link', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({});
     const [listing] = await tournaments.write({ startDate: '2099-11-14', endDate: '2099-11-15' });

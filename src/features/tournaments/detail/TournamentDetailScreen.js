@@ -29,7 +29,7 @@ function TournamentLoader({ tournamentId, navigation }) {
           action={findAction}
         />
       )}
-      {!isMissing && error && <ListingReadError error={error} onRetry={refetch} />}
+      {!isMissing && error && <ListingReadError onRetry={refetch} />}
       {!isMissing && !error && <Skeleton height={140} />}
     </Screen>
   );

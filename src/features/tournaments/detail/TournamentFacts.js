@@ -17,7 +17,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens.js';
 import { useDistanceText } from '../useDistanceText.js';
 import { useFormatDates } from '../useFormatDates.js';
 
-function Fact({ icon, label, value, ...valueProps }) {
+function Fact({ icon, label, value, note, ...valueProps }) {
   if (value === '') {
     return null;
   }
@@ -29,6 +29,11 @@ function Fact({ icon, label, value, ...valueProps }) {
           {label}
         </Text>
         <Text {...valueProps}>{value}</Text>
+        {Boolean(note) && (
+          <Text variant="caption" color="textSecondary">
+            {note}
+          </Text>
+        )}
       </Column>
     </Row>
   );
@@ -42,11 +47,6 @@ export function TournamentFacts({ tournament }) {
   const openLink = useToastAction(() => Linking.openURL(link.url));
   const { startDate, endDate, country, format, entryFeeText } = tournament;
   const dateStyle = startDate === endDate ? 'weekdayLong' : 'weekdayShort';
-  const whereParts = [
-    t('tournaments.detail.where'),
-    t(`common.countries.${country}`),
-    distanceText,
-  ];
   return (
     <Card style={{ gap: spacing.sm }}>
       <Fact
@@ -56,7 +56,8 @@ export function TournamentFacts({ tournament }) {
       />
       <Fact
         icon={MapPin}
-        label={whereParts.filter(Boolean).join(' · ')}
+        label={t('tournaments.detail.where')}
+        note={[t(`common.countries.${country}`), distanceText].filter(Boolean).join(' · ')}
         value={formatTournamentLocation(tournament)}
         selectable
       />

@@ -2,11 +2,11 @@ import { COUNTRIES, TOURNAMENT_LEVELS } from '@baulkline/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../../components/Chip.js';
-import { Row } from '../../../components/Layout.js';
 import { useProfile } from '../../../sync/useRecords.js';
+import { spacing } from '../../../theme/tokens.js';
 import { useFormatDates } from '../useFormatDates.js';
 
 import { CountryAndLevelSheet } from './CountryAndLevelSheet.js';
@@ -40,36 +40,52 @@ export function FilterChips({ filters, onChange }) {
   }
 
   return (
-    <Row shouldWrap style={{ columnGap: 6 }}>
-      <Chip
-        icon={MapPin}
-        label={t('tournaments.filters.near', { city })}
-        aria-label={t('tournaments.filters.nearMyCity', { city })}
-        isSelected={isNearMyCity}
-        onPress={() => onChange({ isNearMyCity: !isNearMyCity })}
-      />
-      {renderSheetChip({
-        filterName: 'country',
-        valueText: t(country ? `common.countries.${country}` : 'tournaments.filters.bothCountries'),
-        label: country ?? COUNTRIES.join(' + '),
-        isSelected: country !== null,
-        sheetName: 'countryAndLevel',
-      })}
-      {renderSheetChip({
-        filterName: 'level',
-        valueText: levelText,
-        isSelected: hasLevelFilter,
-        sheetName: 'countryAndLevel',
-      })}
-      {renderSheetChip({
-        filterName: 'dates',
-        valueText: formatDateFilter(filters),
-        label: fromDate ? formatDateFilter(filters) : t('tournaments.filters.dates'),
-        isSelected: fromDate !== null,
-        sheetName: 'dates',
-      })}
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip
+          icon={MapPin}
+          label={t('tournaments.filters.near', { city })}
+          aria-label={t('tournaments.filters.nearMyCity', { city })}
+          isSelected={isNearMyCity}
+          onPress={() => onChange({ isNearMyCity: !isNearMyCity })}
+        />
+        {renderSheetChip({
+          filterName: 'country',
+          valueText: t(
+            country ? `common.countries.${country}` : 'tournaments.filters.bothCountries',
+          ),
+          label: country ?? COUNTRIES.join(' + '),
+          isSelected: country !== null,
+          sheetName: 'countryAndLevel',
+        })}
+        {renderSheetChip({
+          filterName: 'level',
+          valueText: levelText,
+          isSelected: hasLevelFilter,
+          sheetName: 'countryAndLevel',
+        })}
+        {renderSheetChip({
+          filterName: 'dates',
+          valueText: formatDateFilter(filters),
+          label: fromDate ? formatDateFilter(filters) : t('tournaments.filters.dates'),
+          isSelected: fromDate !== null,
+          sheetName: 'dates',
+        })}
+      </ScrollView>
       {openSheetName === 'countryAndLevel' && <CountryAndLevelSheet {...sheetProps} />}
       {openSheetName === 'dates' && <DateRangeSheet {...sheetProps} />}
-    </Row>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The row runs to the screen's edges, so that a cut-off chip shows that it scrolls.
+  scroller: { marginHorizontal: -spacing.screen },
+  chips: { gap: 6, paddingHorizontal: spacing.screen },
+});

@@ -12,7 +12,7 @@ export function NoResults({ text, hiddenCount, isComplete, error, onChangeFilter
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (error || !isOnline) {
-    return <ListingReadError error={error} onRetry={onRetry} />;
+    return <ListingReadError onRetry={onRetry} />;
   }
   // A later page may still hold a match.
   if (!isComplete) {

@@ -1,5 +1,5 @@
 import { searchTournaments, WIDEST_TOURNAMENT_FILTERS } from '@baulkline/domain';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, OfflineBanner } from '../../../components/Banner.js';
@@ -13,6 +13,7 @@ import { TournamentList } from '../TournamentList.js';
 import { FilterChips } from './FilterChips.js';
 import { NoResults } from './NoResults.js';
 import { SearchField } from './SearchField.js';
+import { useNextFrameValue } from './useNextFrameValue.js';
 import { useSearchFilters } from './useSearchFilters.js';
 import { useUpcomingTournaments } from './useUpcomingTournaments.js';
 
@@ -25,7 +26,7 @@ export function TournamentSearch({ header, isVisible }) {
   const { entries, isComplete, error, refetch } = useUpcomingTournaments();
   const [filters, changeFilters] = useSearchFilters();
   // The field and the chips respond first, and the results follow.
-  const appliedFilters = useDeferredValue(filters);
+  const appliedFilters = useNextFrameValue(filters);
 
   const sections = useMemo(() => {
     const { local, other } = searchTournaments(entries, appliedFilters, { profile, today });
