@@ -2,9 +2,9 @@ import { clampToTable, SPOTS } from './tableGeometry.js';
 import { getDistance, rotateVector, translatePoint } from './vectors.js';
 
 /** Diagrams enlarge balls to this radius, because true size would be 5 points on a phone. */
-export const DIAGRAM_BALL_RADIUS = 45;
-export const MAX_RED_COUNT = 15;
+export const DIAGRAM_BALL_RADIUS = 40;
 
+const MAX_RED_COUNT = 15;
 const START_POINTS = { ...SPOTS, white: { x: 600, y: 1030 }, red: { x: 2950, y: 889 } };
 const SPOT_SNAP_DISTANCE = 40;
 const SEARCH_RADIUS_STEP = 10;

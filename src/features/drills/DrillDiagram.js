@@ -19,10 +19,14 @@ export function DrillDiagram({ drill: { name, layout } }) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
-      <Touchable label={t('drills.diagram.expand')} onPress={() => setIsExpanded(true)}>
+      <Touchable
+        label={t('drills.diagram.expand')}
+        style={styles.preview}
+        onPress={() => setIsExpanded(true)}
+      >
         <TableDiagram layout={layout} />
         <View style={styles.badge}>
-          <IconBadge icon={Maximize2} color="textPrimary" size={30} />
+          <IconBadge icon={Maximize2} color="textPrimary" size={26} />
         </View>
       </Touchable>
       {isExpanded && (
@@ -38,6 +42,8 @@ export function DrillDiagram({ drill: { name, layout } }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', left: '7%', bottom: -spacing.xs },
+  preview: { paddingBottom: spacing.md },
+  // On the rail between two pockets, where it hides no ball.
+  badge: { position: 'absolute', left: '30%', bottom: 0 },
   fullScreen: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

@@ -6,7 +6,7 @@ import { Ball } from '../../components/Ball.js';
 import { Card } from '../../components/Card.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { colors, spacing, tableColors } from '../../theme/tokens.js';
+import { colors, spacing } from '../../theme/tokens.js';
 
 const BALL_SIZE = 52;
 const TIP_SIZE = 12;
@@ -65,10 +65,12 @@ function ContactTile({ cutAngle, objectBallColor }) {
   return (
     <ShotTile label={t('drills.shot.contact')} value={t(`drills.shot.contacts.${name}`)}>
       <View>
-        <View style={shiftBy(-0.5)}>
+        <View style={[styles.objectBall, shiftBy(-0.5)]}>
           <Ball color={objectBallColor} size={BALL_SIZE} />
         </View>
-        <View style={[styles.ghostBall, shiftBy(0.5)]} />
+        <View style={[styles.cueBall, shiftBy(0.5)]}>
+          <Ball color="white" size={BALL_SIZE} />
+        </View>
       </View>
     </ShotTile>
   );
@@ -92,13 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: TIP_SIZE / 2,
     backgroundColor: colors.accentEnd,
   },
-  ghostBall: {
-    position: 'absolute',
-    width: BALL_SIZE,
-    height: BALL_SIZE,
-    borderRadius: BALL_SIZE / 2,
-    borderWidth: 2,
-    borderColor: colors.textPrimary,
-    backgroundColor: tableColors.marking,
-  },
+  // The white sits lower, so that the object ball still shows behind a full contact.
+  objectBall: { top: -spacing.xs },
+  cueBall: { position: 'absolute', top: spacing.xs, opacity: 0.85 },
 });

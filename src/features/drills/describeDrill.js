@@ -1,7 +1,9 @@
 /** "Club · 20 attempts" or "Your drill · 10 attempts". */
 export function summarizeDrill(t, { level, targetAttempts }) {
   const origin = level ? t(`common.levels.${level}`) : t('drills.ownDrill');
-  return `${origin} · ${t('common.attempts', { count: targetAttempts })}`;
+  // A no-break space keeps the number with its noun when the line wraps.
+  const attempts = t('common.attempts', { count: targetAttempts }).replace(' ', '\u00A0');
+  return `${origin} · ${attempts}`;
 }
 
 export function describeBall(t, { color, x, y }) {

@@ -92,7 +92,7 @@ export const drills = {
   },
   editor: {
     title: 'Place the balls',
-    hint: 'Tap a ball on the left to add it.',
+    hint: 'Tap a ball on the left to add it, then drag it into place.',
     selectHint: 'Drag a ball, or select one and tap where it goes.',
     emptyTable: 'An empty table',
     addBall: 'Add: {{ball}}',

@@ -91,7 +91,7 @@ export const drills = {
   },
   editor: {
     title: 'Ustaw bile',
-    hint: 'Dotknij bili po lewej, aby ją dodać.',
+    hint: 'Dotknij bili po lewej, aby ją dodać, i przeciągnij ją na miejsce.',
     selectHint: 'Przeciągnij bilę albo zaznacz ją i dotknij miejsca na stole.',
     emptyTable: 'Pusty stół',
     addBall: 'Dodaj: {{ball}}',
