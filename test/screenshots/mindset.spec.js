@@ -87,8 +87,12 @@ test('checklist and routine', async ({ app, capture }) => {
   await app.press(t('mindset.checklist.add'));
   await scrollToText(app, t('mindset.checklist.groups.custom'));
   await capture('32-duplicate-item');
-  await scrollToText(app, t('mindset.routine.title'));
+  await app.press(t('mindset.preparation.routine'), 'radio');
+  await scrollToText(app, t('mindset.preparation.routine'));
   await capture('33-routine');
+  await app.press(t('mindset.preparation.checkIn'), 'radio');
+  await scrollToText(app, t('mindset.preparation.routine'));
+  await capture('34-check-in');
 });
 
 test('pep talk', async ({ app, capture, page, context }) => {

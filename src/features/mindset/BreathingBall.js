@@ -20,12 +20,13 @@ const GlowingSphere = memo(function GlowingSphere({ size, scale }) {
             <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
           </RadialGradient>
           <RadialGradient id={sphereId} {...SPHERE_SHADING}>
-            <Stop offset={0} stopColor={colors.textPrimary} />
+            <Stop offset={0} stopColor={colors.textPrimary} stopOpacity={0.55} />
             <Stop offset={0.42} stopColor={colors.accent} />
             <Stop offset={1} stopColor={colors.accentEnd} />
           </RadialGradient>
         </Defs>
         <Circle cx={50} cy={50} r={50} fill={`url(#${glowId})`} />
+        <Circle cx={50} cy={50} r={38} fill={colors.accent} />
         <Circle cx={50} cy={50} r={38} fill={`url(#${sphereId})`} />
       </Svg>
     </Animated.View>

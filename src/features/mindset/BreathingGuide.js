@@ -29,7 +29,7 @@ function RunControls({ timer, isPaused, remainingSeconds }) {
       <Text role="timer" color="textSecondary" isCentered style={styles.timeLeft}>
         {t('mindset.breathing.timeLeft', { time: formatClock(remainingSeconds) })}
       </Text>
-      <Row align="stretch">
+      <Row align="stretch" shouldWrap>
         {isPaused && (
           <Button
             variant="secondary"
@@ -100,5 +100,5 @@ export function BreathingGuide({ pattern, durationSeconds, run, phase, cue }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   timeLeft: { fontVariant: ['tabular-nums'] },
-  button: { flex: 1 },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -32,13 +32,20 @@ function getDefaultSettings(pattern) {
 export function BreathingScreen({ route: { params } }) {
   const [settings, setSettings] = useState({ ...getDefaultSettings(params.pattern), ...params });
   const [isStarted, setIsStarted] = useState(false);
+
+  function selectPattern(pattern) {
+    if (pattern !== settings.pattern) {
+      setSettings(getDefaultSettings(pattern));
+    }
+  }
+
   if (isStarted) {
     return <BreathingRun {...settings} onRepeat={() => setIsStarted(false)} />;
   }
   return (
     <BreathingSetup
       {...settings}
-      onChangePattern={(pattern) => setSettings(getDefaultSettings(pattern))}
+      onChangePattern={selectPattern}
       onChangeMinutes={(minutes) => setSettings((current) => ({ ...current, minutes }))}
       onStart={() => setIsStarted(true)}
     />

@@ -16,6 +16,8 @@ export function BreathingSummary({ pattern, durationSeconds, elapsedSeconds, onR
   const { t } = useTranslation();
   const { formatClock } = useFormat();
   const navigation = useNavigation();
+  const cycleCount = countBreathingCycles(pattern, elapsedSeconds);
+  const time = formatClock(elapsedSeconds);
   const footer = (
     <>
       <Button variant="link" label={t('mindset.breathing.repeat')} onPress={onRepeat} />
@@ -33,10 +35,7 @@ export function BreathingSummary({ pattern, durationSeconds, elapsedSeconds, onR
             {t('mindset.breathing.cues.finished')}
           </Text>
           <Text variant="heading" color="accent" isCentered>
-            {t('mindset.breathing.cycles', {
-              count: countBreathingCycles(pattern, elapsedSeconds),
-              time: formatClock(elapsedSeconds),
-            })}
+            {cycleCount === 0 ? time : t('mindset.breathing.cycles', { count: cycleCount, time })}
           </Text>
           <Text color="textSecondary" isCentered>
             {t('mindset.breathing.afterRun')}

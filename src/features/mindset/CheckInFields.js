@@ -1,13 +1,13 @@
-import { CHECK_IN_MOODS } from '@baulkline/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ChipGroup } from '../../components/Chip.js';
 import { Field } from '../../components/Field.js';
 import { FieldError } from '../../components/FieldError.js';
 import { Row } from '../../components/Layout.js';
 import { SliderField } from '../../components/SliderField.js';
 import { playHaptic } from '../../services/haptics.js';
+
+import { MoodPicker } from './MoodPicker.js';
 
 /** The score, mood and note of a check-in. With `action`, the note shrinks to sit beside it. */
 export function CheckInFields({ hint, values, getError, onChange, action }) {
@@ -26,12 +26,7 @@ export function CheckInFields({ hint, values, getError, onChange, action }) {
         value={values.score}
         onChange={(score) => selectValue('score', score)}
       />
-      <ChipGroup
-        label={t('mindset.checkIn.mood')}
-        options={CHECK_IN_MOODS.map((value) => ({ value, label: t(`mindset.moods.${value}`) }))}
-        value={values.mood}
-        onChange={(mood) => selectValue('mood', mood)}
-      />
+      <MoodPicker value={values.mood} onChange={(mood) => selectValue('mood', mood)} />
       <FieldError message={getError('mood')} />
       <Row align="flex-start" shouldWrap>
         <Field

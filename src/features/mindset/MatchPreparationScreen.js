@@ -8,18 +8,15 @@ import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
-import { SectionTitle } from '../../components/SectionTitle.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
 import { getScopedId } from '../../sync/syncedCollections.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useRecord } from '../../sync/useRecords.js';
 
-import { CheckInCard } from './CheckInCard.js';
-import { Checklist } from './Checklist.js';
 import { CountdownCard } from './CountdownCard.js';
 import { PepTalkCard } from './PepTalkCard.js';
-import { PreShotRoutine } from './PreShotRoutine.js';
+import { PreparationSections } from './PreparationSections.js';
 
 /** Route params: `{ tournamentId }` of a saved tournament. */
 export function MatchPreparationScreen({ navigation, route }) {
@@ -63,14 +60,7 @@ export function MatchPreparationScreen({ navigation, route }) {
           onPress={() => navigation.navigate('Breathing', { pattern: 'box', minutes: 1 })}
         />
       </Card>
-      {isActive && (
-        <>
-          <SectionTitle title={t('mindset.preparation.checkIn')} />
-          <CheckInCard tournamentId={tournamentId} />
-        </>
-      )}
-      <Checklist tournamentId={tournamentId} />
-      <PreShotRoutine />
+      <PreparationSections tournamentId={tournamentId} />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo, Animated } from 'react-native';
 
@@ -12,6 +11,19 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),
   selectionAsync: jest.fn(async () => {}),
+}));
+
+// Like the real hook, the mock holds the lock while its component is mounted.
+const mockWakeLock = { isHeld: false };
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake() {
+    require('react').useEffect(() => {
+      mockWakeLock.isHeld = true;
+      return () => {
+        mockWakeLock.isHeld = false;
+      };
+    }, []);
+  },
 }));
 
 // The monotonic clock moves only through advanceClock. Timeouts stay real, for the emulators.
@@ -95,18 +107,14 @@ test('pauses a three-minute run during 60 seconds in the background, without dri
 });
 
 test('keeps the screen on for five untouched minutes, and releases it on pause', async () => {
-  const keepAwakeModule = requireNativeModule('ExpoKeepAwake');
-  const activate = jest.spyOn(keepAwakeModule, 'activate').mockClear();
-  const deactivate = jest.spyOn(keepAwakeModule, 'deactivate').mockClear();
   await startRun('Box breathing', 6);
 
   advanceClock(300);
   await screen.findByText('1:08 left');
-  expect(activate).toHaveBeenCalledTimes(1);
-  expect(deactivate).not.toHaveBeenCalled();
+  expect(mockWakeLock.isHeld).toBe(true);
 
   await press('Pause');
-  expect(deactivate).toHaveBeenCalledTimes(1);
+  expect(mockWakeLock.isHeld).toBe(false);
 });
 
 test('stores one run with the seconds done, after a pause and leaving the screen', async () => {

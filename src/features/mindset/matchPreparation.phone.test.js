@@ -70,6 +70,7 @@ test('restores a removed custom item and its tick on Undo', async () => {
 test('stores a check-in with the context pretournament', async () => {
   const app = await openPreparation();
 
+  await press('Check-in', 'radio');
   await press('Nervous', 'radio');
   await press('Save');
 

@@ -71,7 +71,7 @@ export const mindset = {
     resume: 'Resume',
     finish: 'Finish',
     timeLeft: '{{time}} left',
-    afterRun: 'Breathe normally for a moment before you stand up.',
+    afterRun: 'Take a moment before you stand up.',
     repeat: 'Go again',
   },
   tournaments: {
@@ -88,13 +88,14 @@ export const mindset = {
     checklist: 'Checklist',
     breathe: 'Settle your nerves',
     breatheMessage: 'One minute of box breathing',
+    routine: 'Routine',
     checkIn: 'Check-in',
-    notSavedTitle: 'Save a tournament first',
+    notSavedTitle: 'No tournament saved',
   },
   pepTalk: {
     title: 'Pep talk from your AI coach',
     introduction:
-      'A few words for this tournament, from your recent bests and your last check-in. They stay on your phone for venues with no signal.',
+      'Written from your recent bests and last check-in, and kept for venues with no signal.',
     request: 'Get a pep talk',
     requestNew: 'New pep talk',
     generating: 'Writing your pep talk…',
