@@ -28,8 +28,16 @@ export function isPlanEditable({ plan, activePlanId, today }) {
   );
 }
 
-/** Returns the stored status of a planned session, or "missed" when it is pending after its day. */
+/**
+ * Returns a planned session's stored status, except that a pending one is "missed" after its day,
+ * and "unplayed" once `plan.isEditable` is false.
+ */
 export function getPlannedSessionState({ plan, session, today }) {
-  const isOverdue = getPlanDayDate(plan.startDate, session.dayIndex) < today;
-  return session.status === 'pending' && isOverdue ? 'missed' : session.status;
+  if (session.status !== 'pending') {
+    return session.status;
+  }
+  if (!plan.isEditable) {
+    return 'unplayed';
+  }
+  return getPlanDayDate(plan.startDate, session.dayIndex) < today ? 'missed' : 'pending';
 }

@@ -13,6 +13,7 @@ const DAY_VARIANTS = {
   done: 'done',
   skipped: 'skipped',
   missed: 'missed',
+  unplayed: 'skipped',
   rest: 'plain',
 };
 

@@ -2,6 +2,7 @@ import { addCalendarDays, getPlanDayIndex, getWeekStart } from '@baulkline/domai
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
@@ -16,7 +17,7 @@ import { FocusTags } from './FocusTags.js';
 import { formatPlanDates } from './formatPlanDates.js';
 import { PlanCalendar } from './PlanCalendar.js';
 
-const RING_SIZE = 80;
+const RING_SIZE = 88;
 const MAX_RING_TEXT_SCALE = 1.1;
 
 /** A plan in the list. The active one also shows this week. */
@@ -44,12 +45,13 @@ export function PlanCard({ plan }) {
       >
         <Row gap="md">
           <ProgressRing fraction={done / total} size={RING_SIZE}>
-            <Text variant="numberSmall" maxFontSizeMultiplier={MAX_RING_TEXT_SCALE}>
+            <Text variant="title" style={styles.count} maxFontSizeMultiplier={MAX_RING_TEXT_SCALE}>
               {done}/{total}
             </Text>
             <Text
               variant="caption"
               color="textSecondary"
+              style={styles.unit}
               maxFontSizeMultiplier={MAX_RING_TEXT_SCALE}
             >
               {t('plans.list.sessions')}
@@ -77,3 +79,8 @@ export function PlanCard({ plan }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { letterSpacing: 0, lineHeight: 26 },
+  unit: { fontSize: 11, lineHeight: 14 },
+});

@@ -9,6 +9,7 @@ import { IconBadge } from '../../components/IconBadge.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { Tag } from '../../components/Tag.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
 
 import { PlannedSessionCard } from './PlannedSessionCard.js';
@@ -18,14 +19,16 @@ const STATE_COLORS = {
   done: 'success',
   skipped: 'textSecondary',
   missed: 'warning',
+  unplayed: 'textSecondary',
 };
 
 function RestDayCard({ plan, date, onSelect }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
-  const dayIndex = getPlanDayIndex(plan.startDate, date);
+  const today = useToday();
+  const firstIndex = getPlanDayIndex(plan.startDate, date > today ? date : today);
   const nextSession = plan.sessions.find(
-    (session) => session.status === 'pending' && session.dayIndex > dayIndex,
+    ({ status, dayIndex }) => status === 'pending' && dayIndex >= firstIndex,
   );
   const nextDate = nextSession && getPlanDayDate(plan.startDate, nextSession.dayIndex);
   return (

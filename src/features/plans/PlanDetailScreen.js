@@ -1,10 +1,12 @@
 import { getPlanDayDate, getPlanEndDate, getPlannedSessionState } from '@baulkline/domain';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner.js';
+import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
@@ -12,8 +14,8 @@ import { useToday } from '../../hooks/useToday.js';
 
 import { PlanCalendarCard } from './PlanCalendarCard.js';
 import { PlanDaySection } from './PlanDaySection.js';
-import { PlanDetailFooter } from './PlanDetailFooter.js';
 import { PlanResultsCard } from './PlanResultsCard.js';
+import { SessionActions } from './SessionActions.js';
 import { usePlanActions } from './usePlanActions.js';
 import { useActivePlan, usePlan } from './usePlans.js';
 
@@ -23,10 +25,9 @@ function getInitialDate(plan, today) {
   return isInPlan ? today : plan.startDate;
 }
 
-function PlanDetail({ plan, initialDate }) {
+function PlanDetail({ navigation, plan, initialDate }) {
   const { t } = useTranslation();
   const today = useToday();
-  const hasActivePlan = useActivePlan() !== null;
   const [selectedDate, setSelectedDate] = useState(initialDate ?? getInitialDate(plan, today));
   const actions = usePlanActions(plan, { onMoved: setSelectedDate });
   const days = plan.sessions.map((session) => ({
@@ -35,7 +36,22 @@ function PlanDetail({ plan, initialDate }) {
     state: getPlannedSessionState({ plan, session, today }),
   }));
   const { session, state } = days.find(({ date }) => date === selectedDate) ?? {};
-  const missedDays = plan.isEditable ? days.filter((day) => day.state === 'missed') : [];
+  const missedDays = days.filter((day) => day.state === 'missed');
+  const hasSessionActions = plan.isEditable && Boolean(session) && state !== 'done';
+  const isNextPlanOffered = useActivePlan() === null;
+  const { lengthDays, sessionsPerWeek } = plan;
+  const footer = (hasSessionActions || isNextPlanOffered) && (
+    <>
+      {hasSessionActions && <SessionActions session={session} state={state} actions={actions} />}
+      {isNextPlanOffered && (
+        <Button
+          icon={Plus}
+          label={t('plans.results.nextPlan')}
+          onPress={() => navigation.navigate('PlanGenerator', { lengthDays, sessionsPerWeek })}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen
@@ -43,15 +59,7 @@ function PlanDetail({ plan, initialDate }) {
       headerTrailing={
         <IconButton icon={Ellipsis} label={t('common.more')} onPress={actions.openMenu} />
       }
-      footer={
-        <PlanDetailFooter
-          plan={plan}
-          session={session}
-          state={state}
-          actions={actions}
-          isNextPlanOffered={plan.status !== 'active' && !hasActivePlan}
-        />
-      }
+      footer={footer}
     >
       {plan.status === 'completed' && <PlanResultsCard plan={plan} />}
       <PlanCalendarCard plan={plan} selectedDate={selectedDate} onSelect={setSelectedDate} />
@@ -95,5 +103,7 @@ export function PlanDetailScreen({ navigation, route }) {
       </Screen>
     );
   }
-  return <PlanDetail key={plan.id} plan={plan} initialDate={route.params.date} />;
+  return (
+    <PlanDetail key={plan.id} navigation={navigation} plan={plan} initialDate={route.params.date} />
+  );
 }

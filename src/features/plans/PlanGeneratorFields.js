@@ -12,6 +12,7 @@ import { Chip } from '../../components/Chip.js';
 import { DateField } from '../../components/DateField.js';
 import { FieldError } from '../../components/FieldError.js';
 import { Column, Row } from '../../components/Layout.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SliderField } from '../../components/SliderField.js';
 import { Stepper } from '../../components/Stepper.js';
 import { Text } from '../../components/Text.js';
@@ -85,23 +86,15 @@ function LengthCard({ form }) {
         maximum={maxLengthDays}
         onChangeText={form.setLengthText}
       />
-      <Row
-        role="radiogroup"
-        aria-label={t('plans.generator.lengthPresets')}
-        justify="center"
-        shouldWrap
-      >
-        {LENGTH_PRESETS.map((dayCount) => (
-          <Chip
-            key={dayCount}
-            role="radio"
-            label={t('common.days', { count: dayCount })}
-            isSelected={form.values.lengthDays === String(dayCount)}
-            isDisabled={dayCount > maxLengthDays}
-            onPress={() => form.setLengthText(String(dayCount))}
-          />
-        ))}
-      </Row>
+      <SegmentedControl
+        label={t('plans.generator.lengthPresets')}
+        options={LENGTH_PRESETS.map((count) => ({
+          value: String(count),
+          label: t('common.days', { count }),
+        }))}
+        value={form.values.lengthDays}
+        onChange={form.setLengthText}
+      />
     </Card>
   );
 }

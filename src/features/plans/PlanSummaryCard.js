@@ -54,7 +54,7 @@ export function PlanSummaryCard({ plan }) {
   return (
     <Card>
       <Column gap="xs">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="heading">
           {plan.title}
         </Text>
         <Text variant="caption" color="textSecondary">

@@ -50,7 +50,7 @@ export function PlannedSessionCard({ session, isStartable }) {
       <View style={styles.heading}>
         <ListRow title={session.title} {...getHeadingProps()} />
       </View>
-      <PlannedDrillRows drills={session.drills} />
+      <PlannedDrillRows drills={session.drills} results={loggedSession?.results} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { canRestoreSkippedSession, getPlanDayDate, listSessionMoves } from '@baulkline/domain';
 import Archive from 'lucide-react-native/icons/archive';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
@@ -43,6 +44,7 @@ export function usePlanActions(plan, { onMoved }) {
     const delayedCount = move.changes.length - 1;
     return {
       value: move.dayIndex,
+      icon: CalendarPlus,
       label: formatRelativeDate(getPlanDayDate(plan.startDate, move.dayIndex)),
       subtitle: delayedCount > 0 ? t('plans.detail.moveDelays', { count: delayedCount }) : null,
     };

@@ -7,6 +7,7 @@ export const plans = {
   drillCount_one: '{{count}} drill',
   drillCount_other: '{{count}} drills',
   drillTarget: '{{attempts}} · aim for {{successes}}',
+  drillResult: '{{successes}} of {{attempts}} · aim was {{targetSuccesses}} of {{targetAttempts}}',
   targetDay: 'Target day',
   statuses: { completed: 'Completed', archived: 'Archived' },
   dayStates: {
@@ -14,6 +15,7 @@ export const plans = {
     done: 'Done',
     skipped: 'Skipped',
     missed: 'Missed',
+    unplayed: 'Not played',
     rest: 'Rest day',
   },
   list: {

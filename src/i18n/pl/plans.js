@@ -9,6 +9,7 @@ export const plans = {
   drillCount_few: '{{count}} ćwiczenia',
   drillCount_many: '{{count}} ćwiczeń',
   drillTarget: '{{attempts}} · cel: {{successes}}',
+  drillResult: '{{successes}} z {{attempts}} · cel: {{targetSuccesses}} z {{targetAttempts}}',
   targetDay: 'Dzień docelowy',
   statuses: { completed: 'Ukończony', archived: 'W archiwum' },
   dayStates: {
@@ -16,6 +17,7 @@ export const plans = {
     done: 'Zrobiony',
     skipped: 'Pominięty',
     missed: 'Zaległy',
+    unplayed: 'Nierozegrany',
     rest: 'Dzień odpoczynku',
   },
   list: {
