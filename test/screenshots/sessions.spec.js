@@ -2,7 +2,7 @@ import { DRILL_CATALOG } from '@baulkline/domain';
 
 import { createSampleTraining } from '../../dev/seed/createSampleTraining.js';
 import { expect, test } from '../support/browserTest.js';
-import { createResult } from '../support/progressRecords.js';
+import { createResult, createSession } from '../support/progressRecords.js';
 import { createLoggedPlanRecords } from '../support/sessionRecords.js';
 
 const SHOTS = [true, false, true, true, false, false, true, true, false, true];
@@ -61,7 +61,11 @@ test('scoring a planned session', async ({ app, capture, context }) => {
 test('free practice', async ({ app, capture }) => {
   const { t } = app;
   const name = 'Pink to the middle with the spider, from both sides of the table';
-  await app.openHome();
+  await app.openHome({
+    createRecords: ({ today }) => ({
+      loggedSessions: [createSession(today, { results: [createResult(13, 20)] })],
+    }),
+  });
   await app.openTab('Progress');
   await app.press(t('progress.logSession'));
   await capture('12-empty-form');
@@ -74,7 +78,7 @@ test('free practice', async ({ app, capture }) => {
   await capture('14-count-error');
 
   await app.press(t('sessions.addDrill'));
-  await app.typeInto(t('sessions.picker.search'), name);
+  await app.typeInto(t('drills.search'), name);
   await capture('15-picker-no-match');
   await app.press(t('sessions.picker.createNamed', { name }));
   await app.press(t('sessions.picker.add'));

@@ -1,10 +1,10 @@
-export const POINTS_BY_BALL = { red: 1, yellow: 2, green: 3, brown: 4, blue: 5, pink: 6, black: 7 };
+import { BALL_POINTS } from '../drills/tableGeometry.js';
 
 const RED_COUNT = 15;
-const COLORS = Object.keys(POINTS_BY_BALL).slice(1);
+const COLORS = ['yellow', 'green', 'brown', 'blue', 'pink', 'black'];
 
 export function calculateBreakPoints(balls) {
-  return balls.reduce((sum, ball) => sum + POINTS_BY_BALL[ball], 0);
+  return balls.reduce((sum, ball) => sum + BALL_POINTS[ball], 0);
 }
 
 /**

@@ -56,9 +56,3 @@ export function createSessionFormSchema(maxDate) {
     notes: createTextSchema(0, MAX_NOTES_LENGTH),
   });
 }
-
-/** The fields of a drill that is created from the logger. */
-export const loggerDrillSchema = v.object({
-  name: createTextSchema(1, MAX_NAME_LENGTH),
-  category: v.picklist(CATEGORIES),
-});

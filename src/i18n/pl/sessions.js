@@ -41,7 +41,6 @@ export const sessions = {
     missed: 'Pudło',
     next: 'Następne',
     review: 'Podsumuj',
-    diagram: 'Układ bil: {{name}}',
     successRule: 'Próba jest udana, gdy',
     noInstructions: 'Po każdej próbie dotknij Udane albo Pudło.',
     lastRate: 'Ostatnio {{rate}}',
@@ -53,7 +52,7 @@ export const sessions = {
     fixTotals: 'Popraw wynik',
   },
   picker: {
-    search: 'Szukaj ćwiczeń',
+    recent: 'Ostatnio grane',
     library: 'Moje ćwiczenia',
     catalog: 'Katalog',
     added: 'Dodane',
@@ -62,8 +61,6 @@ export const sessions = {
     createHint: 'Trafi do Moich ćwiczeń',
     noMatches: 'Brak pasujących ćwiczeń. Wpisz inne słowo albo utwórz własne.',
     newTitle: 'Nowe ćwiczenie',
-    name: 'Nazwa ćwiczenia',
-    category: 'Umiejętność',
     newHint: 'Opis i układ bil dodasz później w Moich ćwiczeniach.',
     add: 'Dodaj do treningu',
   },
@@ -100,6 +97,5 @@ export const sessions = {
     date: { max_value: 'Wybierz dzisiejszą lub wcześniejszą datę.' },
     highestBreak: { max_value: 'Maksymalny brejk to 147.' },
     successes: { check: 'Udanych nie może być więcej niż prób.' },
-    category: { picklist: 'Wybierz, którą umiejętność ćwiczysz.' },
   },
 };

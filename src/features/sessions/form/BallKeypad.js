@@ -1,4 +1,4 @@
-import { POINTS_BY_BALL, listLegalNextBalls } from '@baulkline/domain';
+import { BALL_POINTS, listLegalNextBalls } from '@baulkline/domain';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,7 @@ export const BallKeypad = memo(function BallKeypad({ balls, updateValues }) {
   return (
     <>
       <Row gap="none" justify="center" shouldWrap style={styles.keypad}>
-        {Object.entries(POINTS_BY_BALL).map(([ball, points]) => (
+        {Object.entries(BALL_POINTS).map(([ball, points]) => (
           <Touchable
             key={ball}
             label={t('sessions.potBall', { ball: getBallName(ball), points })}

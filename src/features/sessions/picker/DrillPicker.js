@@ -11,7 +11,7 @@ import { NewDrillForm } from './NewDrillForm.js';
 export function DrillPicker({ results, onSelect, onClose }) {
   const { t } = useTranslation();
   const isMotionReduced = useIsMotionReduced();
-  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState({ query: '', category: null, level: null });
   const [isCreating, setIsCreating] = useState(false);
   const showSearch = () => setIsCreating(false);
 
@@ -30,12 +30,16 @@ export function DrillPicker({ results, onSelect, onClose }) {
       onRequestClose={isCreating ? showSearch : onClose}
     >
       {isCreating ? (
-        <NewDrillForm initialName={query.trim()} onCreate={selectDrill} onBack={showSearch} />
+        <NewDrillForm
+          initialValues={{ name: filters.query.trim(), category: filters.category }}
+          onCreate={selectDrill}
+          onBack={showSearch}
+        />
       ) : (
         <DrillSearch
-          query={query}
+          filters={filters}
           addedDrillIds={results.map((result) => result.drillId)}
-          onChangeQuery={setQuery}
+          onChangeFilters={(changes) => setFilters({ ...filters, ...changes })}
           onSelect={selectDrill}
           onCreate={() => setIsCreating(true)}
           onClose={onClose}

@@ -1,52 +1,34 @@
-import { normalizeSearchText } from '@baulkline/domain';
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Field } from '../../../components/Field.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { listContentStyle, Screen } from '../../../components/Screen.js';
 import { ScreenHeader } from '../../../components/ScreenHeader.js';
 import { SectionTitle } from '../../../components/SectionTitle.js';
 import { Text } from '../../../components/Text.js';
 import { spacing } from '../../../theme/tokens.js';
+import { DrillFilters } from '../../drills/DrillFilters.js';
 import { DrillRow } from '../../drills/DrillRow.js';
-import { useCatalogDrills, useLibraryDrills } from '../../drills/useDrills.js';
+
+import { usePickerItems } from './usePickerItems.js';
 
 // Results replace each other as the query changes, so no row should anchor the scroll position.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
-/** Returns list items: `{ id, title }` for a section, and `{ id, drill }` for each of its matches. */
-function useSearchItems(query) {
+export function DrillSearch({
+  filters,
+  addedDrillIds,
+  onChangeFilters,
+  onSelect,
+  onCreate,
+  onClose,
+}) {
   const { t } = useTranslation();
-  const libraryDrills = useLibraryDrills();
-  const catalogDrills = useCatalogDrills();
-  const words = normalizeSearchText(query).split(' ');
-
-  function createSection(title, drills) {
-    const matches = drills.filter(({ name, category }) => {
-      const text = normalizeSearchText(`${name} ${t(`common.categories.${category}`)}`);
-      return words.every((word) => text.includes(word));
-    });
-    const items = matches.map((drill) => ({ id: drill.id, drill }));
-    return items.length > 0 ? [{ id: title, title }, ...items] : [];
-  }
-
-  const libraryIds = new Set(libraryDrills.map(({ id }) => id));
-  const unsavedDrills = catalogDrills.filter(({ id }) => !libraryIds.has(id));
-  return [
-    ...createSection(t('sessions.picker.library'), libraryDrills),
-    ...createSection(t('sessions.picker.catalog'), unsavedDrills),
-  ];
-}
-
-export function DrillSearch({ query, addedDrillIds, onChangeQuery, onSelect, onCreate, onClose }) {
-  const { t } = useTranslation();
-  const items = useSearchItems(query);
-  const name = query.trim();
+  const items = usePickerItems(filters);
+  const name = filters.query.trim();
 
   function renderItem({ item: { title, drill } }) {
     if (!drill) {
@@ -78,17 +60,7 @@ export function DrillSearch({ query, addedDrillIds, onChangeQuery, onSelect, onC
   );
   return (
     <Screen header={header} isScrollable={false}>
-      <Field
-        label={t('sessions.picker.search')}
-        isLabelHidden
-        placeholder={t('sessions.picker.search')}
-        icon={Search}
-        value={query}
-        onChangeText={onChangeQuery}
-        autoCorrect={false}
-        enterKeyHint="search"
-        style={styles.search}
-      />
+      <DrillFilters filters={filters} onChange={onChangeFilters} />
       <FlashList
         data={items}
         renderItem={renderItem}
@@ -118,6 +90,5 @@ export function DrillSearch({ query, addedDrillIds, onChangeQuery, onSelect, onC
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   noMatches: { padding: spacing.xl },
 });

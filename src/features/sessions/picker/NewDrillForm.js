@@ -1,14 +1,8 @@
-import {
-  CATEGORIES,
-  DEFAULT_TARGET_ATTEMPTS,
-  loggerDrillSchema,
-  normalizeSearchText,
-} from '@baulkline/domain';
+import { DEFAULT_TARGET_ATTEMPTS, drillFormSchema, normalizeSearchText } from '@baulkline/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button.js';
-import { ChipGroup } from '../../../components/Chip.js';
-import { Field, FieldFrame } from '../../../components/Field.js';
+import { Field } from '../../../components/Field.js';
 import { FieldError } from '../../../components/FieldError.js';
 import { Screen } from '../../../components/Screen.js';
 import { ScreenHeader } from '../../../components/ScreenHeader.js';
@@ -17,44 +11,44 @@ import { useForm } from '../../../hooks/useForm.js';
 import { useFailureMessage } from '../../../i18n/useFailureMessage.js';
 import { createId } from '../../../services/createId.js';
 import { useSync } from '../../../sync/SyncProvider.js';
+import { CategoryField } from '../../drills/CategoryField.js';
 import { useLibraryDrills } from '../../drills/useDrills.js';
+
+const DEFAULT_VALUES = {
+  description: '',
+  targetAttempts: String(DEFAULT_TARGET_ATTEMPTS),
+  balls: null,
+};
 
 /** Returns a function that resolves to the library's drill with these fields, saving it if new. */
 function useFindOrCreateDrill() {
   const { engine } = useSync();
   const libraryDrills = useLibraryDrills();
-  return async ({ name, category }) => {
+  return async (fields) => {
     // A second record with the same name would split the drill's history.
     const existingDrill = libraryDrills.find(
       (drill) =>
-        drill.category === category &&
-        normalizeSearchText(drill.name) === normalizeSearchText(name),
+        drill.category === fields.category &&
+        normalizeSearchText(drill.name) === normalizeSearchText(fields.name),
     );
     if (existingDrill) {
       return existingDrill;
     }
-    const record = {
-      id: createId(),
-      name,
-      category,
-      description: '',
-      targetAttempts: DEFAULT_TARGET_ATTEMPTS,
-      catalogId: null,
-      balls: null,
-    };
+    const record = { ...fields, id: createId(), catalogId: null };
     await engine.saveRecords([{ collection: 'drills', record }]);
     return record;
   };
 }
 
-export function NewDrillForm({ initialName, onCreate, onBack }) {
+/** `initialValues` is `{ name, category }`, taken from the picker's filters. */
+export function NewDrillForm({ initialValues, onCreate, onBack }) {
   const { t } = useTranslation();
   const getFailureMessage = useFailureMessage();
   const findOrCreateDrill = useFindOrCreateDrill();
   const form = useForm({
-    schema: loggerDrillSchema,
-    namespace: 'sessions',
-    initialValues: { name: initialName, category: null },
+    schema: drillFormSchema,
+    namespace: 'drills',
+    initialValues: { ...DEFAULT_VALUES, ...initialValues },
   });
   const create = useAsyncAction(async () => {
     const fields = form.validate();
@@ -76,23 +70,12 @@ export function NewDrillForm({ initialName, onCreate, onBack }) {
       footer={footer}
     >
       <Field
-        label={t('sessions.picker.name')}
-        autoFocus={initialName === ''}
+        label={t('drills.form.name')}
+        autoFocus={initialValues.name === ''}
         enterKeyHint="done"
         {...form.getFieldProps('name')}
       />
-      <FieldFrame
-        label={t('sessions.picker.category')}
-        hint={t('sessions.picker.newHint')}
-        error={form.getError('category')}
-      >
-        <ChipGroup
-          label={t('sessions.picker.category')}
-          options={CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) }))}
-          value={form.values.category}
-          onChange={(category) => form.setValue('category', category)}
-        />
-      </FieldFrame>
+      <CategoryField form={form} hint={t('sessions.picker.newHint')} />
     </Screen>
   );
 }

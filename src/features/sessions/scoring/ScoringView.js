@@ -19,10 +19,10 @@ import { playHaptic } from '../../../services/haptics.js';
 import { DrillPicker } from '../picker/DrillPicker.js';
 import { useGetResultDrill } from '../useGetResultDrill.js';
 
-import { DrillInstructions } from './DrillInstructions.js';
 import { Scoreboard } from './Scoreboard.js';
 import { ScoringActions } from './ScoringActions.js';
 import { ScoringHeader } from './ScoringHeader.js';
+import { ScoringInstructions } from './ScoringInstructions.js';
 import { ShotButtons } from './ShotButtons.js';
 
 // Releasing the lock rejects when it was never granted.
@@ -88,7 +88,7 @@ export function ScoringView({ draft, updateDraft, updateValues, selectResult }) 
         footer={footer}
         scrollRef={scrollRef}
       >
-        <DrillInstructions drill={getResultDrill(result)} />
+        <ScoringInstructions drill={getResultDrill(result)} />
       </Screen>
       {isPickerOpen && (
         <DrillPicker

@@ -25,9 +25,9 @@ export function ShotIndicators({ outcomes, targetAttempts }) {
 }
 
 const styles = StyleSheet.create({
-  row: { height: 16, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  dot: { flex: 1, maxWidth: 16, aspectRatio: 1, borderRadius: radii.pill },
-  success: { backgroundColor: colors.success },
-  miss: { borderWidth: 2, borderColor: colors.danger },
-  remaining: { backgroundColor: colors.track },
+  row: { height: 16, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  dot: { flex: 1, maxWidth: 16, aspectRatio: 1, borderRadius: radii.pill, borderWidth: 2 },
+  success: { backgroundColor: colors.success, borderColor: colors.success },
+  miss: { borderColor: colors.danger },
+  remaining: { backgroundColor: colors.track, borderColor: colors.track },
 });

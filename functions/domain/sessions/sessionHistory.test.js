@@ -1,4 +1,4 @@
-import { findLastDrillRate, isPersonalBestBreak } from './sessionComparison.js';
+import { findLastDrillRate, isPersonalBestBreak, listRecentDrillIds } from './sessionHistory.js';
 
 test.each([
   ['beats every other', 41, { highestBreak: 40, createdAt: 1 }, true],
@@ -28,4 +28,12 @@ describe('findLastDrillRate', () => {
   test('returns null for a drill that was never played', () => {
     expect(findLastDrillRate(sessions, 'line-up')).toBeNull();
   });
+});
+
+test('listRecentDrillIds lists each drill of the last three sessions once', () => {
+  const sessions = ['stun', 'gate', 'stun', 'line-up'].map((drillId) => ({
+    results: [{ drillId }],
+  }));
+
+  expect(listRecentDrillIds(sessions)).toEqual(['stun', 'gate']);
 });

@@ -1,5 +1,7 @@
 import { calculateSuccessRate } from '../progress/calculateSuccessRate.js';
 
+const RECENT_SESSION_COUNT = 3;
+
 /** Whether `session` holds the highest break of `sessions`. A tie goes to the earlier record. */
 export function isPersonalBestBreak(session, sessions) {
   const isBeatenBy = (other) =>
@@ -16,4 +18,10 @@ export function findLastDrillRate(sessions, drillId) {
   const isPlayed = (result) => result.drillId === drillId && result.attempts > 0;
   const session = sessions.find(({ results }) => results.some(isPlayed));
   return session ? calculateSuccessRate(session.results.filter(isPlayed)) : null;
+}
+
+/** Returns the distinct drills of the latest of `sessions` (newest first). */
+export function listRecentDrillIds(sessions) {
+  const results = sessions.slice(0, RECENT_SESSION_COUNT).flatMap((session) => session.results);
+  return [...new Set(results.map((result) => result.drillId))];
 }

@@ -5,13 +5,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon.js';
 import { Column, Row } from '../../../components/Layout.js';
-import { TableDiagram } from '../../../components/TableDiagram.js';
 import { Text } from '../../../components/Text.js';
+import { DrillDiagram } from '../../drills/DrillDiagram.js';
 
 // On a short phone this shrinks the diagram, so that the success rule shows without scrolling.
 const DIAGRAM_WIDTH_PER_WINDOW_HEIGHT = 0.42;
 
-export const DrillInstructions = memo(function DrillInstructions({ drill }) {
+export const ScoringInstructions = memo(function ScoringInstructions({ drill }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { name, layout, description, success } = drill;
@@ -22,7 +22,7 @@ export const DrillInstructions = memo(function DrillInstructions({ drill }) {
       </Text>
       {layout && (
         <View style={[styles.diagram, { maxWidth: height * DIAGRAM_WIDTH_PER_WINDOW_HEIGHT }]}>
-          <TableDiagram layout={layout} description={t('sessions.scoring.diagram', { name })} />
+          <DrillDiagram drill={drill} />
         </View>
       )}
       {Boolean(success) && (
