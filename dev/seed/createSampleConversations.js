@@ -56,8 +56,11 @@ export function createThreadDocuments({ userId, key, questions, updatedAt, ...co
 }
 
 /** Returns the `aiUsage` document of a player who has sent `count` messages on this local day. */
-export function createUsageDocument({ userId, count }) {
-  const resetsAt = new Date().setHours(24, 0, 0, 0);
+export function createUsageDocument({
+  userId,
+  count,
+  resetsAt = new Date().setHours(24, 0, 0, 0),
+}) {
   const data = { userId, day: getToday(), resetsAt, count, planCount: 0, pepTalkCount: 0 };
   return { path: `aiUsage/${userId}`, data };
 }

@@ -27,6 +27,7 @@ export function getCurrentUsage(snapshot, { timeZone, nowMs }) {
     count: 0,
     planCount: 0,
     pepTalkCount: 0,
+    messageClaims: {},
   };
 }
 

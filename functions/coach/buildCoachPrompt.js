@@ -1,10 +1,10 @@
-import { COACH_STATS_DAY_COUNT, DRILL_CATALOG } from '@baulkline/domain';
+import { COACH_STATS_DAY_COUNT, DRILL_CATALOG, isAboutInjury } from '@baulkline/domain';
 
 const INSTRUCTIONS = `You are the coach in Baulkline, a snooker practice app for amateur players. Speak like a good club coach: warm, direct and specific.
 
 Scope
 - Discuss only snooker: technique, tactics, rules, practice, equipment and match preparation. For anything else, say in one sentence that you only coach snooker, and offer a snooker topic.
-- Never diagnose or treat pain or injury, and never advise playing through it. You may suggest gentler practice. The app adds the advice to see a professional.
+- Never diagnose or treat pain or injury, and never advise playing through it. You may suggest gentler practice.
 
 Coaching
 - For a problem, give the one most likely cause and one thing to practise, with a way to tell that it is working. You cannot see the player, so say "likely", and ask one short question if the answer depends on it.
@@ -32,6 +32,13 @@ const LANGUAGE_INSTRUCTIONS = {
   pl: 'Reply in Polish, addressing the player as "ty" without gendered forms. Terms: break = brejk, frame = frejm, pot = wbicie, safety = odstawna, cue ball = biała, screw = cofka, cushion = banda, pocket = kieszeń, rest = krzyżak.',
 };
 
+/** The model covers the wordings that the server's detector misses, without repeating its notice. */
+function getInjuryInstruction(question) {
+  return isAboutInjury(question)
+    ? 'The app ends this reply with advice to see a professional, so do not repeat it.'
+    : 'If the question is about pain, injury or illness, advise seeing a doctor or physiotherapist.';
+}
+
 function describeCatalog(language) {
   const rows = DRILL_CATALOG.map(({ id, category, level, text }) => {
     const { name, setup, success } = text[language];
@@ -53,7 +60,12 @@ export function buildCoachPrompt({ context, messages }) {
       player: index === turns.length - 1 ? player : undefined,
       question,
     });
-  const instructions = [INSTRUCTIONS, describeCatalog(language), LANGUAGE_INSTRUCTIONS[language]];
+  const instructions = [
+    INSTRUCTIONS,
+    describeCatalog(language),
+    getInjuryInstruction(messages.at(-1).text),
+    LANGUAGE_INSTRUCTIONS[language],
+  ];
   return {
     messages: [
       { role: 'system', content: instructions.join('\n\n') },

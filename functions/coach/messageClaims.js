@@ -56,8 +56,8 @@ async function tryClaimMessage(message, { firestore, getNowMs }) {
   }
 
   const previousAttemptCount = getClaim(usage, messageId)?.attemptCount ?? 0;
-  const isCharged = previousAttemptCount % MAX_ATTEMPTS_PER_CHARGE === 0;
-  const chargedUsage = isCharged ? incrementUsage(usage, 'count') : usage;
+  const isNewCharge = previousAttemptCount % MAX_ATTEMPTS_PER_CHARGE === 0;
+  const chargedUsage = isNewCharge ? incrementUsage(usage, 'count') : usage;
   const leaseExpiresMs = nowMs + SEND_TIMEOUT_SECONDS * 1000;
   const claim = { leaseExpiresMs, attemptCount: previousAttemptCount + 1 };
   await writeUsage(usageSnapshot, setClaim(chargedUsage, messageId, claim));
@@ -65,7 +65,7 @@ async function tryClaimMessage(message, { firestore, getNowMs }) {
     storedReply: null,
     remainingMessageCount: DAILY_AI_LIMITS.count - chargedUsage.count,
     previousAttemptCount,
-    isCharged,
+    isNewCharge,
     resetsAt: usage.resetsAt,
   };
 }
@@ -88,11 +88,11 @@ export async function claimMessage(message, dependencies) {
 
 /** Undoes `claim`, after a failure that came before any text. */
 export function refundClaim(firestore, { userId, messageId }, claim) {
-  const { previousAttemptCount: attemptCount, isCharged, resetsAt } = claim;
+  const { previousAttemptCount: attemptCount, isNewCharge, resetsAt } = claim;
   const previousClaim = attemptCount > 0 ? { leaseExpiresMs: 0, attemptCount } : null;
   return updateUsage(firestore, userId, (usage) =>
     setClaim(
-      isCharged ? decrementUsage(usage, 'count', resetsAt) : usage,
+      isNewCharge ? decrementUsage(usage, 'count', resetsAt) : usage,
       messageId,
       previousClaim,
     ),

@@ -1,3 +1,7 @@
+import Ban from 'lucide-react-native/icons/ban';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '../../components/DialogProvider.js';
@@ -6,7 +10,7 @@ import { useToastAction } from '../../components/useToastAction.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useSync } from '../../sync/SyncProvider.js';
 
-const REPORT_REASONS = ['wrong', 'harmful', 'offensive', 'other'];
+const REASON_ICONS = { wrong: CircleX, harmful: TriangleAlert, offensive: Ban, other: Ellipsis };
 
 /** Returns `reportAiContent({ kind, text })`; `kind` is "reply", "plan" or "pepTalk". */
 export function useReportAiContent() {
@@ -20,7 +24,11 @@ export function useReportAiContent() {
     const reason = await dialog.chooseAction({
       title: t('ai.reportTitle'),
       message: t('ai.reportMessage'),
-      actions: REPORT_REASONS.map((value) => ({ value, label: t(`ai.reportReasons.${value}`) })),
+      actions: Object.entries(REASON_ICONS).map(([value, icon]) => ({
+        value,
+        icon,
+        label: t(`ai.reportReasons.${value}`),
+      })),
     });
     if (reason) {
       await aiReportRepository.createReport({ userId, kind, reason, text });

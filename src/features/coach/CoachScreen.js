@@ -14,15 +14,15 @@ import { useRecentThreads } from './useThreads.js';
 export function CoachScreen() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const { startThread } = useAskCoach();
+  const { startThread, isAwaitingConsent } = useAskCoach();
   const recentThreads = useRecentThreads();
   const refresh = usePullToRefresh(() =>
     Promise.all([recentThreads.refetch(), queryClient.invalidateQueries({ queryKey: USAGE_KEY })]),
   );
   return (
     <TabScreen title={t('home.tabs.Coach')} refresh={refresh}>
-      <NewQuestionCard onAsk={startThread} />
-      <StarterQuestions onAsk={startThread} />
+      <NewQuestionCard isBusy={isAwaitingConsent} onAsk={startThread} />
+      <StarterQuestions maxCount={recentThreads.threads.length > 0 ? 1 : 3} onAsk={startThread} />
       <RecentThreads {...recentThreads} />
     </TabScreen>
   );

@@ -1,36 +1,40 @@
 import { MAX_COACH_MESSAGE_LENGTH } from '@baulkline/domain';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AccentFill } from '../../components/AccentFill.js';
 import { Field } from '../../components/Field.js';
 import { Icon } from '../../components/Icon.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { MIN_TOUCH_SIZE } from '../../theme/tokens.js';
+import { colors, MIN_TOUCH_SIZE } from '../../theme/tokens.js';
 
 import { useQuestionDraft } from './useQuestionDraft.js';
 
 const COUNTER_START_LENGTH = 900;
 
 /** The question field. `onSend` receives `{ text, onAccepted }` (see useAskCoach). */
-export function Composer({ threadId, placeholder, isSending, onSend }) {
+export function Composer({ threadId, placeholder, isBusy, onSend }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [draft, setDraft] = useQuestionDraft(threadId);
+  const { draft, setDraft, clearSentDraft } = useQuestionDraft(threadId);
   const text = draft.trim();
   const excessCount = text.length - MAX_COACH_MESSAGE_LENGTH;
 
   const sendButton = (
     <Touchable
       label={t('coach.send')}
-      isDisabled={text === '' || excessCount > 0 || !isOnline || isSending}
+      isDisabled={text === '' || excessCount > 0 || !isOnline || isBusy}
       style={styles.button}
-      onPress={() => onSend({ text, onAccepted: () => setDraft('') })}
+      onPress={() => onSend({ text, onAccepted: clearSentDraft })}
     >
       <AccentFill style={styles.buttonFill}>
-        <Icon icon={ArrowUp} color="textOnAccent" />
+        {isBusy ? (
+          <ActivityIndicator aria-hidden color={colors.textOnAccent} />
+        ) : (
+          <Icon icon={ArrowUp} color="textOnAccent" />
+        )}
       </AccentFill>
     </Touchable>
   );

@@ -23,7 +23,7 @@ export function ConversationScreen({ route }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { items, query, isSending } = useConversation(thread.id);
-  const { continueThread, retryMessage } = useAskCoach();
+  const { continueThread, retryMessage, isAwaitingConsent } = useAskCoach();
   const { deleteThread, deleteUnsentMessage } = useDeleteActions(thread.id, {
     isLocalOnly: query.isSuccess && items.every(({ type }) => type === 'unsent'),
     itemCount: items.length,
@@ -51,7 +51,7 @@ export function ConversationScreen({ route }) {
       <Composer
         threadId={thread.id}
         placeholder={t('coach.followUpPlaceholder')}
-        isSending={isSending}
+        isBusy={isSending || isAwaitingConsent}
         onSend={sendQuestion}
       />
     </>

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,9 @@ import { CoachReply, StreamingReply } from './CoachReply.js';
 import { loadNextPage, PagingStatus } from './PagingStatus.js';
 import { QuestionBubble } from './QuestionBubble.js';
 import { UnsentMessage } from './UnsentMessage.js';
+
+// FlashList opens at the top of its last item, which would hide the end of a long reply.
+const END_ITEM = { type: 'end', id: 'end' };
 
 const getItemKey = (item) => item.id;
 const getItemType = (item) => item.type;
@@ -23,8 +26,10 @@ function MessageItem({ item, unsentProps }) {
       return <StreamingReply threadId={item.threadId} />;
     case 'unsent':
       return <UnsentMessage message={item.message} {...unsentProps} />;
-    default:
+    case 'user':
       return <QuestionBubble text={item.text} />;
+    default:
+      return null;
   }
 }
 
@@ -33,15 +38,16 @@ export function MessageList({ items, query, scroll, unsentProps }) {
   const { t } = useTranslation();
   // One exchange reads from the top. A longer history opens at its end.
   const [positionOptions] = useState({ startRenderingFromBottom: items.length > 2 });
+  const data = useMemo(() => [...items, END_ITEM], [items]);
   return (
     <>
       <FlashList
         {...scroll.listProps}
-        data={items}
+        data={data}
         keyExtractor={getItemKey}
         getItemType={getItemType}
         renderItem={({ item }) => (
-          <View style={styles.item}>
+          <View style={item === END_ITEM ? styles.end : styles.item}>
             <MessageItem item={item} unsentProps={unsentProps} />
           </View>
         )}
@@ -71,6 +77,7 @@ export function MessageList({ items, query, scroll, unsentProps }) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.screen },
   item: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  end: { height: 1 },
   scrollButton: {
     position: 'absolute',
     right: spacing.screen,

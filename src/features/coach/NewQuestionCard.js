@@ -14,7 +14,7 @@ import { MessageAllowance } from './MessageAllowance.js';
 
 const DEFAULT_TOPIC = 'general';
 
-export function NewQuestionCard({ onAsk }) {
+export function NewQuestionCard({ isBusy, onAsk }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [topic, setTopic] = useState(DEFAULT_TOPIC);
@@ -45,7 +45,7 @@ export function NewQuestionCard({ onAsk }) {
           />
         ))}
       </Row>
-      <Composer placeholder={t('coach.askPlaceholder')} onSend={sendQuestion} />
+      <Composer placeholder={t('coach.askPlaceholder')} isBusy={isBusy} onSend={sendQuestion} />
       {isOnline ? <MessageAllowance /> : <OfflineBanner message={t('coach.offline')} />}
     </Card>
   );

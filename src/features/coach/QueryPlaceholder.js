@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ErrorState } from '../../components/ErrorState.js';
@@ -8,14 +9,16 @@ import { getFailureReason } from '../../services/failures.js';
 
 /** Stands for a list with no rows: its loading state, its failure, or else `children`. */
 export function QueryPlaceholder({ query, children }) {
+  const { t } = useTranslation();
   const getFailureMessage = useFailureMessage();
+  const isOffline = getFailureReason(query.error) === 'offline';
   return (
     <ScrollView contentContainerStyle={[listContentStyle, { flexGrow: 1 }]}>
       {query.isPending && <Skeleton />}
       {query.isLoadingError && (
         <ErrorState
-          isOffline={getFailureReason(query.error) === 'offline'}
-          message={getFailureMessage(query.error)}
+          isOffline={isOffline}
+          message={isOffline ? t('coach.threadsOffline') : getFailureMessage(query.error)}
           onRetry={() => query.refetch()}
         />
       )}

@@ -15,7 +15,6 @@ import { TOPIC_ICONS } from './topicIcons.js';
 import { useRecentStats } from './useRecentStats.js';
 
 const LEVEL_QUESTION_TOPICS = ['technique', 'tactics', 'matchprep'];
-const MAX_STATS_QUESTION_COUNT = 2;
 
 function describeQuestion(question, t, { formatPercent, formatDecimal }) {
   switch (question.kind) {
@@ -43,14 +42,15 @@ function describeQuestion(question, t, { formatPercent, formatDecimal }) {
 }
 
 /** Questions from the player's recent results, or for their level when there are none. */
-export function StarterQuestions({ onAsk }) {
+export function StarterQuestions({ maxCount, onAsk }) {
   const { t } = useTranslation();
   const formatters = useFormat();
   const isOnline = useIsOnline();
   const { level } = useProfile();
-  const statsRows = listStarterQuestions(useRecentStats())
-    .slice(0, MAX_STATS_QUESTION_COUNT)
-    .map((question) => ({ topic: question.topic, ...describeQuestion(question, t, formatters) }));
+  const statsRows = listStarterQuestions(useRecentStats()).map((question) => ({
+    topic: question.topic,
+    ...describeQuestion(question, t, formatters),
+  }));
   const levelRows = LEVEL_QUESTION_TOPICS.map((topic) => ({
     topic,
     icon: TOPIC_ICONS[topic],
@@ -62,7 +62,7 @@ export function StarterQuestions({ onAsk }) {
     <>
       <SectionTitle title={t(hasStats ? 'coach.fromYourNumbers' : 'coach.tryAsking')} />
       <Card isList>
-        {(hasStats ? statsRows : levelRows).map(({ topic, ...row }) => (
+        {(hasStats ? statsRows : levelRows).slice(0, maxCount).map(({ topic, ...row }) => (
           <ListRow
             key={row.title}
             {...row}

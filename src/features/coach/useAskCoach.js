@@ -24,7 +24,7 @@ export function useAskCoach() {
   const ensureAiConsent = useEnsureAiConsent();
   const deliverMessage = useDeliverMessage();
 
-  const { run: sendMessage } = useToastAction(async (message, onAccepted) => {
+  const { run: sendMessage, isPending } = useToastAction(async (message, onAccepted) => {
     if (await ensureAiConsent()) {
       deliverMessage(message);
       onAccepted?.();
@@ -32,14 +32,19 @@ export function useAskCoach() {
   });
 
   return {
+    isAwaitingConsent: isPending,
     retryMessage: sendMessage,
 
     continueThread: ({ thread, text, onAccepted }) =>
       sendMessage(createMessage(thread, text), onAccepted),
 
     startThread({ topic, text, onAccepted }) {
+      // A second tap can land while the conversation is sliding in.
+      if (!navigation.isFocused()) {
+        return;
+      }
       const thread = { id: createId(), title: createThreadTitle(text), topic };
-      return sendMessage(createMessage(thread, text), () => {
+      sendMessage(createMessage(thread, text), () => {
         onAccepted?.();
         Keyboard.dismiss();
         cacheEmptyThread(queryClient, thread.id);

@@ -58,7 +58,7 @@ export const coach = {
   conversations: 'Conversations',
   allConversations: 'All conversations',
   noThreadsTitle: 'No conversations',
-  noThreadsMessage: 'Ask a question and the conversation will be kept here.',
+  noThreadsMessage: 'Your conversations will be kept here.',
   threadsOffline: 'Your conversations will appear when you’re back online.',
   threadsFailed: 'Your conversations didn’t load.',
   historyFailed: 'Earlier messages didn’t load.',

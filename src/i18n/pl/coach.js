@@ -4,7 +4,7 @@ export const coach = {
   topics: {
     technique: 'Technika',
     tactics: 'Taktyka',
-    matchprep: 'Przed meczem',
+    matchprep: 'Mecze',
     general: 'Ogólne',
   },
   ask: 'Zapytaj trenera',
