@@ -3,10 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
+import { colors, fonts, MIN_TOUCH_SIZE } from '../theme/tokens.js';
+
 import { FieldFrame } from './Field.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
-import { colors, fonts, MIN_TOUCH_SIZE } from '../theme/tokens.js';
 
 /** A whole number to type or step. `value` is text, so that invalid input stays as typed. */
 export function Stepper({ label, value, onChangeText, minimum = 0, maximum, step = 1, ...frame }) {
@@ -61,6 +62,8 @@ const styles = StyleSheet.create({
     fontFamily: fonts.display,
     fontSize: 26,
     color: colors.textPrimary,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   longValue: { fontSize: 20 },
   invalid: { color: colors.danger },

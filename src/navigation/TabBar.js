@@ -8,7 +8,6 @@ import { Touchable } from '../components/Touchable.js';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { colors, fonts, MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
 
-/** Tabs are as wide as their labels need, so that five fit a 320-point screen unclipped. */
 export function TabBar({ tabs, state, navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -54,12 +53,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   tab: {
-    flexGrow: 1,
+    flex: 1,
     minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm,
   },
-  label: { fontSize: 11, lineHeight: 15 },
+  // "Tournaments" is wider than a fifth of a 320-point screen, so a label may overhang its tab.
+  label: { fontSize: 11, lineHeight: 15, marginHorizontal: -spacing.md },
   selectedLabel: { fontFamily: fonts.medium },
 });
