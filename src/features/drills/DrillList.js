@@ -2,7 +2,7 @@ import { CATEGORIES, filterDrills } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -48,58 +48,72 @@ const DrillCard = memo(function DrillCard({ drill, Action }) {
   );
 });
 
-/** Searchable `drills` by category. `Action` is a component, shown beside each `drill`. */
-export function DrillList({ drills, hasLevelFilter, Action, refresh }) {
+// Memoised, so that a keystroke renders only the search field before the deferred list.
+const MatchingDrills = memo(function MatchingDrills({ drills, filters, Action, refresh, onClear }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const deferredFilters = useDeferredValue(filters);
   const categoryNames = useCategoryNames();
-  const items = useMemo(
-    () => listItems(filterDrills(drills, deferredFilters, categoryNames), categoryNames),
-    [categoryNames, deferredFilters, drills],
-  );
+  const items = listItems(filterDrills(drills, filters, categoryNames), categoryNames);
 
-  function changeFilters(changes) {
-    setFilters({ ...filters, ...changes });
+  useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }
+  }, [filters]);
 
+  const renderItem = useCallback(
+    ({ item }) => (
+      <View style={styles.item}>
+        {item.title ? (
+          <SectionTitle title={item.title} />
+        ) : (
+          <DrillCard drill={item} Action={Action} />
+        )}
+      </View>
+    ),
+    [Action],
+  );
   const noMatches = (
     <EmptyState
       icon={SearchX}
       title={t('drills.noMatchesTitle')}
       message={t('drills.noMatchesMessage')}
-      action={{
-        label: t('drills.clearFilters'),
-        variant: 'secondary',
-        onPress: () => changeFilters(NO_FILTERS),
-      }}
+      action={{ label: t('drills.clearFilters'), variant: 'secondary', onPress: onClear }}
     />
   );
   return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => (item.title ? 'header' : 'drill')}
+      renderItem={renderItem}
+      ListEmptyComponent={noMatches}
+      maintainVisibleContentPosition={FREE_SCROLL_POSITION}
+      refreshControl={refresh && renderRefreshControl(refresh)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={listContentStyle}
+    />
+  );
+});
+
+/** Searchable `drills` by category. `Action` is a component, shown beside each `drill`. */
+export function DrillList({ drills, hasLevelFilter, Action, refresh }) {
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const deferredFilters = useDeferredValue(filters);
+  const clearFilters = useCallback(() => setFilters(NO_FILTERS), []);
+  return (
     <>
-      <DrillFilters filters={filters} hasLevelFilter={hasLevelFilter} onChange={changeFilters} />
-      <FlashList
-        ref={listRef}
-        data={items}
-        keyExtractor={(item) => item.id}
-        getItemType={(item) => (item.title ? 'header' : 'drill')}
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            {item.title ? (
-              <SectionTitle title={item.title} />
-            ) : (
-              <DrillCard drill={item} Action={Action} />
-            )}
-          </View>
-        )}
-        ListEmptyComponent={noMatches}
-        maintainVisibleContentPosition={FREE_SCROLL_POSITION}
-        refreshControl={refresh && renderRefreshControl(refresh)}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={listContentStyle}
+      <DrillFilters
+        filters={filters}
+        hasLevelFilter={hasLevelFilter}
+        onChange={(changes) => setFilters((current) => ({ ...current, ...changes }))}
+      />
+      <MatchingDrills
+        drills={drills}
+        filters={deferredFilters}
+        Action={Action}
+        refresh={refresh}
+        onClear={clearFilters}
       />
     </>
   );
