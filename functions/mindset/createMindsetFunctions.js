@@ -1,4 +1,4 @@
-import { pepTalkRequestSchema } from '@baulkline/domain';
+import { PEP_TALK_TIMEOUT_SECONDS, pepTalkRequestSchema } from '@baulkline/domain';
 
 import { defineCallable } from '../defineCallable.js';
 
@@ -8,6 +8,7 @@ export function createMindsetFunctions(dependencies) {
   const options = {
     schema: pepTalkRequestSchema,
     handler: generatePepTalk,
+    timeoutSeconds: PEP_TALK_TIMEOUT_SECONDS,
     secrets: dependencies.secrets.model,
   };
   return { prePep: defineCallable(options, dependencies) };

@@ -1,6 +1,7 @@
 import { countDaysBetween, getTournamentPhase, isTournamentActive } from '@baulkline/domain';
 
 import { runWithAiUsage } from '../ai/aiUsage.js';
+import { createModelFailure } from '../ai/createModelFailure.js';
 import { fetchConsentingProfile } from '../ai/fetchConsentingProfile.js';
 import { createHttpsError } from '../defineCallable.js';
 import { getLocalDate } from '../localTime.js';
@@ -54,7 +55,7 @@ async function requestPepTalk(model, request) {
   const text = (await model.writePepTalk(request)).trim();
   if (text.length === 0 || text.length > MAX_PEP_TALK_LENGTH) {
     const message = `text length must be from 1 to ${MAX_PEP_TALK_LENGTH}, received ${text.length}`;
-    throw createHttpsError('unavailable', 'model-unavailable', message);
+    throw createModelFailure(message);
   }
   return { text };
 }

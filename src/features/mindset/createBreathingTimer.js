@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 /**
- * Times one run of `durationSeconds`. `state` holds `{ status, elapsedSeconds }` and changes at
- * most once a second; `status` is "idle", "running", "paused" or "finished".
+ * Times one run of `durationSeconds`. `state` holds `{ status, elapsedSeconds }` and changes
+ * once a second; `status` is "idle", "running", "paused" or "finished".
  * Elapsed time is always read from the monotonic clock, so a late timeout causes no drift.
  */
 export function createBreathingTimer({ durationSeconds, getNowMs = () => performance.now() }) {

@@ -1,6 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { readRows, writeDocuments } from '../../../dev/emulatorAdmin.js';
+import {
+  readDocument,
+  readRows,
+  writeDocuments,
+  writeRecords,
+} from '../../../dev/emulatorAdmin.js';
 import { createSampleSavedTournaments } from '../../../dev/seed/createSampleTournaments.js';
 import { renderHome } from '../../../test/support/renderApp.js';
 import { testFetch } from '../../../test/support/testFetch.js';
@@ -100,6 +105,17 @@ test('asks for AI consent before the first pep talk', async () => {
   await press('I agree');
 
   expect(await screen.findByText(FAKE_PEP_TALK)).toBeOnTheScreen();
+});
+
+test('asks for consent again after it was withdrawn on another phone', async () => {
+  const { account } = await openPreparation();
+  const profile = await readDocument(`profiles/${account.userId}`);
+  await writeRecords(account.userId, { profiles: [{ ...profile, aiConsentAt: null }] });
+
+  await press('Get a pep talk');
+  await press('Try again');
+
+  expect(await screen.findByRole('button', { name: 'I agree' })).toBeOnTheScreen();
 });
 
 test('retries a failed pep talk', async () => {

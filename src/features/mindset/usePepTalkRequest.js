@@ -1,14 +1,18 @@
+import { PEP_TALK_TIMEOUT_SECONDS } from '@baulkline/domain';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useGetRequestLocale } from '../../i18n/useLocale.js';
+import { getFailureReason } from '../../services/failures.js';
 import { playHaptic } from '../../services/haptics.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useEnsureAiConsent } from '../ai/useEnsureAiConsent.js';
 
 import { useUpdatePreparation } from './usePreparation.js';
+
+const TIMEOUT_MS = PEP_TALK_TIMEOUT_SECONDS * 1000;
 
 /** `run` asks prePep for a talk and keeps it. `isGenerating` excludes the wait for consent. */
 export function usePepTalkRequest(tournamentId) {
@@ -27,10 +31,17 @@ export function usePepTalkRequest(tournamentId) {
     try {
       // The server reads the saved tournament and the last check-in, which may be in the outbox.
       await engine.flushOutbox();
-      const { text } = await callables.call('prePep', { tournamentId, ...getRequestLocale() });
+      const request = { tournamentId, ...getRequestLocale() };
+      const { text } = await callables.call('prePep', request, { timeoutMs: TIMEOUT_MS });
       await updatePreparation(() => ({ pepTalk: text }));
       playHaptic('success');
       AccessibilityInfo.announceForAccessibility(text);
+    } catch (failure) {
+      if (getFailureReason(failure) === 'consent-required') {
+        // Consent was withdrawn on another phone. After this pull, a retry asks for it again.
+        await engine.pullChanges(['profiles']);
+      }
+      throw failure;
     } finally {
       setIsGenerating(false);
     }
