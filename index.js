@@ -4,7 +4,10 @@ import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
 
 import { App } from './src/App.js';
+import { createCalendarService } from './src/services/createCalendarService.js';
+import { createFileSharing } from './src/services/createFileSharing.js';
 import { createNetworkService } from './src/services/createNetworkService.js';
+import { createPushService } from './src/services/createPushService.js';
 import { createServices } from './src/services/createServices.js';
 import { initializeFirebase } from './src/services/initializeFirebase.js';
 
@@ -15,6 +18,9 @@ const services = createServices({
   }),
   storage: AsyncStorage,
   network: createNetworkService(),
+  fileSharing: createFileSharing(),
+  push: createPushService(),
+  calendar: createCalendarService(),
 });
 
 registerRootComponent(() => <App services={services} />);

@@ -2,8 +2,9 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { FIREBASE_CONFIG, LOOPBACK_HOST, PORTS } from './stackConfig.js';
 import { initializeFirebase } from '../src/services/initializeFirebase.js';
+
+import { FIREBASE_CONFIG, LOOPBACK_HOST, PORTS } from './stackConfig.js';
 
 /** Returns a Firebase client, as `initializeFirebase` does, that talks to the local stack. */
 export function connectToEmulators({ host = LOOPBACK_HOST, persistence, appName }) {

@@ -13,8 +13,9 @@ import {
   writeBatch,
 } from 'firebase/firestore/lite';
 
-import { FIREBASE_CONFIG, LOOPBACK_HOST, PORTS, PROJECT_ID } from './stackConfig.js';
 import { fromSnapshot, toDocumentFields, toDocuments } from '../src/services/firestoreDocuments.js';
+
+import { FIREBASE_CONFIG, LOOPBACK_HOST, PORTS, PROJECT_ID } from './stackConfig.js';
 
 const AUTH_URL = `http://${LOOPBACK_HOST}:${PORTS.auth}`;
 const MAX_BATCH_SIZE = 500;

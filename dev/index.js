@@ -6,10 +6,14 @@ import Constants from 'expo-constants';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
-import { connectToEmulators } from './connectToEmulators.js';
 import { App } from '../src/App.js';
+import { createFileSharing } from '../src/services/createFileSharing.js';
 import { createNetworkService } from '../src/services/createNetworkService.js';
 import { createServices } from '../src/services/createServices.js';
+
+import { connectToEmulators } from './connectToEmulators.js';
+import { createBrowserFileSharing } from './createBrowserFileSharing.js';
+import { createTournamentAdapters } from './createTournamentAdapters.js';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -21,6 +25,8 @@ const services = createServices({
   }),
   storage: AsyncStorage,
   network: createNetworkService(),
+  fileSharing: isBrowser ? createBrowserFileSharing() : createFileSharing(),
+  ...createTournamentAdapters(),
 });
 
 registerRootComponent(() => <App services={services} />);

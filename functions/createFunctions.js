@@ -1,7 +1,9 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { createAccountFunctions } from './accounts/createAccountFunctions.js';
 import { createCoachFunctions } from './coach/createCoachFunctions.js';
+import { createMindsetFunctions } from './mindset/createMindsetFunctions.js';
 import { createPlanFunctions } from './plans/createPlanFunctions.js';
 
 /** Returns every deployed function by name. The entry point supplies the model and the mailer. */
@@ -22,6 +24,8 @@ export function createFunctions({
   };
   return {
     ...createCoachFunctions(dependencies),
+    ...createAccountFunctions(dependencies),
+    ...createMindsetFunctions(dependencies),
     ...createPlanFunctions(dependencies),
   };
 }

@@ -5,7 +5,15 @@ import { createChatCompletionsModel } from './ai/createChatCompletionsModel.js';
 import { createFunctions } from './createFunctions.js';
 import { createSmtpMailer } from './mail/createSmtpMailer.js';
 
-export const { coachSend, generatePlan } = createFunctions({
+export const {
+  coachSend,
+  generatePlan,
+  prePep,
+  emailCode,
+  verifyCode,
+  deleteAccount,
+  deleteThreadMessages,
+} = createFunctions({
   app: initializeApp(),
   model: createChatCompletionsModel(process.env),
   mailer: createSmtpMailer(process.env),

@@ -1,9 +1,10 @@
 // Renders the icons and the splash image in assets/ from the brand mark.
 import { chromium } from '@playwright/test';
 
-import { getChromiumLaunchOptions } from './getChromiumLaunchOptions.js';
 import { createBrandMarkSvg } from '../src/theme/brandMark.js';
 import { colors } from '../src/theme/tokens.js';
+
+import { getChromiumLaunchOptions } from './getChromiumLaunchOptions.js';
 
 const ICON_BACKGROUND = `radial-gradient(circle at 50% 0, ${colors.surfaceSelected}, ${colors.background} 85%)`;
 

@@ -6,7 +6,15 @@ import { createSmtpMailer } from '../../functions/mail/createSmtpMailer.js';
 import { createFakeCoachModel } from '../../test/fakes/createFakeCoachModel.js';
 import { LOOPBACK_HOST, PORTS } from '../stackConfig.js';
 
-export const { coachSend, generatePlan } = createFunctions({
+export const {
+  coachSend,
+  generatePlan,
+  prePep,
+  emailCode,
+  verifyCode,
+  deleteAccount,
+  deleteThreadMessages,
+} = createFunctions({
   app: initializeApp(),
   model: process.env.AI_BASE_URL ? createChatCompletionsModel(process.env) : createFakeCoachModel(),
   mailer: createSmtpMailer({

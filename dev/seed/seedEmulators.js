@@ -1,5 +1,16 @@
-import { callAuthAdmin } from '../emulatorAdmin.js';
+import { getToday, summarizeRecentStats } from '@baulkline/domain';
+
+import { callAuthAdmin, writeDocuments } from '../emulatorAdmin.js';
+
 import { createAccount } from './createAccount.js';
+import { createSampleConversations } from './createSampleConversations.js';
+import { createSampleDrills } from './createSampleDrills.js';
+import { createSampleMindset } from './createSampleMindset.js';
+import { createSamplePastPlans } from './createSamplePastPlans.js';
+import {
+  createSampleSavedTournaments,
+  createSampleTournaments,
+} from './createSampleTournaments.js';
 import { createSampleTraining } from './createSampleTraining.js';
 
 export const TEST_PASSWORD = 'baulkline-dev';
@@ -12,6 +23,24 @@ export const TEST_LOGINS = {
   newcomer: { email: 'new@example.test', description: 'no profile yet' },
 };
 
+const RECORD_SOURCES = [
+  createSampleTraining,
+  createSamplePastPlans,
+  createSampleDrills,
+  createSampleSavedTournaments,
+  createSampleMindset,
+];
+
+function createPlayerRecords(seed) {
+  const merged = {};
+  for (const createRecords of RECORD_SOURCES) {
+    for (const [collection, records] of Object.entries(createRecords(seed))) {
+      merged[collection] = [...(merged[collection] ?? []), ...records];
+    }
+  }
+  return merged;
+}
+
 function createLogin(name, options) {
   return createAccount({ email: TEST_LOGINS[name].email, password: TEST_PASSWORD, ...options });
 }
@@ -22,9 +51,27 @@ export async function seedEmulators() {
   if (Number(recordsCount) > 0) {
     return;
   }
-  await createLogin('editor', {
+  const today = getToday();
+  const editor = await createLogin('editor', {
     profile: { displayName: 'Listings Editor', city: 'Sheffield', country: 'UK', isEditor: true },
   });
-  await createLogin('player', { createRecords: createSampleTraining });
+  const { userId } = await createLogin('player', { createRecords: createPlayerRecords });
   await createLogin('newcomer', { profile: null });
+
+  const recentStats = summarizeRecentStats(
+    createSampleTraining({ userId, today }).loggedSessions,
+    today,
+  );
+  const report = {
+    userId,
+    kind: 'reply',
+    reason: 'other',
+    text: 'A sample report.',
+    createdAt: Date.now(),
+  };
+  await writeDocuments([
+    ...createSampleTournaments({ editorId: editor.userId, today }),
+    ...createSampleConversations({ userId, recentStats }),
+    { path: 'aiReports/sample-report', data: report },
+  ]);
 }

@@ -3,6 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 
 import { LOOPBACK_HOST, PROJECT_ID } from '../stackConfig.js';
+
 import { startProcess } from './childProcesses.js';
 
 const CONFIG_PATH = 'firebase.dev.json';

@@ -12,3 +12,5 @@ export const MAX_NOTES_LENGTH = 2000;
 
 /** Calls per player per local day, keyed by the counter's field in the `aiUsage` document. */
 export const DAILY_AI_LIMITS = { count: 30, planCount: 10, pepTalkCount: 10 };
+
+export const TOURNAMENT_LEVELS = [...LEVELS, 'open'];

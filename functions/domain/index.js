@@ -9,3 +9,6 @@ export * from './progress/index.js';
 export * from './schemaParts.js';
 export * from './sessions/index.js';
 export * from './towns/index.js';
+export * from './tournaments/index.js';
+export * from './listings/index.js';
+export * from './mindset/index.js';

@@ -2,8 +2,9 @@ import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import { Column } from './Layout.js';
 import { ballColors, colors } from '../theme/tokens.js';
+
+import { Column } from './Layout.js';
 
 /** A shaded snooker ball. `color` is a key of `ballColors`; `children` are centered on it. */
 export function Ball({ color, size, children }) {

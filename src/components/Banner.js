@@ -2,12 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../hooks/useIsOnline.js';
+import { radii, spacing, tints } from '../theme/tokens.js';
+
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './Layout.js';
 import { Text } from './Text.js';
-import { useIsOnline } from '../hooks/useIsOnline.js';
-import { radii, spacing, tints } from '../theme/tokens.js';
 
 /** `color` is a key of `tints`. `action` is an optional `{ label, onPress }`. */
 export function Banner({ message, icon = CircleAlert, color = 'warning', action }) {

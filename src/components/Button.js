@@ -1,10 +1,11 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { accentGlow, colors, MIN_TOUCH_SIZE, radii, spacing, tints } from '../theme/tokens.js';
+
 import { AccentFill } from './AccentFill.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { accentGlow, colors, MIN_TOUCH_SIZE, radii, spacing, tints } from '../theme/tokens.js';
 
 const CONTENT_COLORS = {
   primary: 'textOnAccent',

@@ -1,8 +1,9 @@
 import { countDaysBetween, getWeekStart, listCalendarDates } from '@baulkline/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text.js';
 import { useFormat } from '../i18n/useFormat.js';
+
+import { Text } from './Text.js';
 
 /** Lays the days from `startDate` to `endDate` out in weeks from Monday, with `renderDay(date)`. */
 export function CalendarGrid({ startDate, endDate, renderDay }) {

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from './Touchable.js';
 import { colors, radii, spacing, tints } from '../theme/tokens.js';
+
+import { Touchable } from './Touchable.js';
 
 /** `isList` tightens the spacing for ListRow children. With `onPress` the card is a control. */
 export function Card({ isSelected, isList, style, ...props }) {

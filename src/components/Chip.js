@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 
+import { colors, MIN_TOUCH_SIZE, spacing, tints } from '../theme/tokens.js';
+
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { colors, MIN_TOUCH_SIZE, spacing, tints } from '../theme/tokens.js';
 
 /** `role` is "checkbox", "radio", or "button" for a chip that opens something. */
 export function Chip({ label, icon, isSelected = false, role = 'checkbox', ...props }) {

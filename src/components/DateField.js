@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { useFormat } from '../i18n/useFormat.js';
+
 import { Button } from './Button.js';
 import { DatePicker } from './DatePicker.js';
 import { FieldFrame, getInputBoxStyle } from './Field.js';
@@ -11,7 +13,6 @@ import { Row } from './Layout.js';
 import { Sheet } from './Sheet.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { useFormat } from '../i18n/useFormat.js';
 
 /** Opens a DatePicker in a Sheet. With `isClearable`, `onChange` may receive null. */
 export function DateField({

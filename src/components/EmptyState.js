@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../theme/tokens.js';
+
 import { Button } from './Button.js';
 import { IconBadge } from './IconBadge.js';
 import { Column } from './Layout.js';
 import { TableDiagram } from './TableDiagram.js';
 import { Text } from './Text.js';
-import { spacing } from '../theme/tokens.js';
 
 const CUE_BALL_IN_THE_D = { balls: [{ color: 'white', x: 620, y: 1030 }] };
 

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
+import { colors, fonts, radii, spacing } from '../theme/tokens.js';
+
 import { FieldError } from './FieldError.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './Layout.js';
 import { Text } from './Text.js';
-import { colors, fonts, radii, spacing } from '../theme/tokens.js';
 
 /** The label above a control, and its error or hint below. */
 export function FieldFrame({ label, isLabelHidden, hint, error, style, children }) {

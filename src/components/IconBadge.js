@@ -1,6 +1,7 @@
+import { colors } from '../theme/tokens.js';
+
 import { Icon } from './Icon.js';
 import { Column } from './Layout.js';
-import { colors } from '../theme/tokens.js';
 
 export function IconBadge({ icon, color, size = 44 }) {
   const circle = {

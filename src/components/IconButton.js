@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { colors, MIN_TOUCH_SIZE } from '../theme/tokens.js';
+
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
-import { colors, MIN_TOUCH_SIZE } from '../theme/tokens.js';
 
 export function IconButton({ icon, color = 'textPrimary', size = 22, isFilled, style, ...props }) {
   return (

@@ -1,12 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../theme/tokens.js';
+
 import { Icon } from './Icon.js';
 import { IconBadge } from './IconBadge.js';
 import { Column } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { spacing } from '../theme/tokens.js';
 
 /** `leading` replaces the icon, and `trailing` the chevron that a pressable row shows. */
 export function ListRow({ icon, leading, title, subtitle, trailing, isDestructive, ...props }) {

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import { Column } from './Layout.js';
-import { Text } from './Text.js';
 import { createBrandMarkSvg } from '../theme/brandMark.js';
 import { fonts } from '../theme/tokens.js';
+
+import { Column } from './Layout.js';
+import { Text } from './Text.js';
 
 const BRAND_MARK_SVG = createBrandMarkSvg();
 

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AccentFill } from './AccentFill.js';
 import { colors, radii } from '../theme/tokens.js';
+
+import { AccentFill } from './AccentFill.js';
 
 /** `fraction` is from 0 to 1. */
 export function ProgressBar({ fraction, label, style }) {

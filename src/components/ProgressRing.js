@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Column } from './Layout.js';
 import { colors } from '../theme/tokens.js';
+
+import { Column } from './Layout.js';
 
 /** A ring filled clockwise to `fraction` (0 to 1), around `children`. */
 export function ProgressRing({ fraction, size, strokeWidth = 6, children }) {

@@ -1,11 +1,12 @@
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenBackground } from './ScreenBackground.js';
-import { ScreenHeader } from './ScreenHeader.js';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput.js';
 import { colors, spacing } from '../theme/tokens.js';
+
+import { ScreenBackground } from './ScreenBackground.js';
+import { ScreenHeader } from './ScreenHeader.js';
 
 /** The `contentContainerStyle` of a list inside a Screen with `isScrollable={false}`. */
 export const listContentStyle = { paddingHorizontal: spacing.screen, paddingBottom: spacing.xl };

@@ -3,10 +3,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
+
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
-import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
 
 /** The bar of a pushed screen: back, a centered `title`, and `trailing` controls. */
 export function ScreenHeader({ title, trailing, backIcon = ChevronLeft, backLabel, onBack }) {

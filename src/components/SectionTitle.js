@@ -1,6 +1,7 @@
+import { spacing } from '../theme/tokens.js';
+
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
-import { spacing } from '../theme/tokens.js';
 
 export function SectionTitle({ title, trailing }) {
   return (

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../theme/tokens.js';
+
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../theme/tokens.js';
 
 /** A single choice among two to four `options`, each `{ value, label }`. */
 export function SegmentedControl({ label, options, value, onChange }) {

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text } from './Text.js';
 import { useIsMotionReduced } from '../hooks/useIsMotionReduced.js';
 import { colors, radii, spacing } from '../theme/tokens.js';
+
+import { Text } from './Text.js';
 
 /**
  * A bottom sheet, shown while mounted. It covers toasts, and iOS cannot present it while another

@@ -1,8 +1,9 @@
 import Slider from '@react-native-community/slider';
 
+import { colors, MIN_TOUCH_SIZE } from '../theme/tokens.js';
+
 import { Column, Row } from './Layout.js';
 import { Text } from './Text.js';
-import { colors, MIN_TOUCH_SIZE } from '../theme/tokens.js';
 
 /** One question, answered on a whole-number scale. Usually the only content of a Card. */
 export function SliderField({

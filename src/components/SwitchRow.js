@@ -1,7 +1,8 @@
 import { Switch } from 'react-native';
 
-import { ListRow } from './ListRow.js';
 import { colors } from '../theme/tokens.js';
+
+import { ListRow } from './ListRow.js';
 
 const TRACK_COLORS = { false: colors.track, true: colors.accent };
 

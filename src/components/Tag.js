@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import { radii, spacing, tints } from '../theme/tokens.js';
+
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
-import { radii, spacing, tints } from '../theme/tokens.js';
 
 /** A read-only pill. `color` is a key of `tints`. */
 export function Tag({ label, icon, color = 'accent' }) {

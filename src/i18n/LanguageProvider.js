@@ -3,8 +3,9 @@ import { useLocales } from 'expo-localization';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { createI18n } from './createI18n.js';
 import { useServices } from '../services/ServicesContext.js';
+
+import { createI18n } from './createI18n.js';
 
 export const LANGUAGE_KEY = 'baulkline/language';
 

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createFormatters } from './createFormatters.js';
 import { useToday } from '../hooks/useToday.js';
+
+import { createFormatters } from './createFormatters.js';
 
 export function useFormat() {
   const { t, i18n } = useTranslation();

@@ -2,11 +2,17 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Wind from 'lucide-react-native/icons/wind';
 
-import { TabBar } from './TabBar.js';
 import { CoachScreen } from '../features/coach/CoachScreen.js';
+import { MindsetScreen } from '../features/mindset/MindsetScreen.js';
 import { PlansScreen } from '../features/plans/PlansScreen.js';
 import { ProgressScreen } from '../features/progress/ProgressScreen.js';
+import { SavedTournamentEffects } from '../features/tournaments/SavedTournamentEffects.js';
+import { TournamentsScreen } from '../features/tournaments/TournamentsScreen.js';
+
+import { TabBar } from './TabBar.js';
 
 const Tabs = createBottomTabNavigator();
 
@@ -14,6 +20,8 @@ const TABS = {
   Coach: { component: CoachScreen, icon: MessageCircle },
   Plans: { component: PlansScreen, icon: CalendarDays },
   Progress: { component: ProgressScreen, icon: ChartLine },
+  Tournaments: { component: TournamentsScreen, icon: Trophy },
+  Mindset: { component: MindsetScreen, icon: Wind },
 };
 const SCREEN_OPTIONS = { headerShown: false };
 
@@ -23,10 +31,13 @@ function renderTabBar({ state, navigation }) {
 
 export function HomeTabs() {
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-      {Object.entries(TABS).map(([name, { component }]) => (
-        <Tabs.Screen key={name} name={name} component={component} />
-      ))}
-    </Tabs.Navigator>
+    <>
+      <SavedTournamentEffects />
+      <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
+        {Object.entries(TABS).map(([name, { component }]) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+    </>
   );
 }

@@ -1,11 +1,12 @@
-import { AccountNavigator } from './AccountNavigator.js';
-import { StackContainer } from './StackContainer.js';
 import { ScreenBackground } from '../components/ScreenBackground.js';
 import { authRoutes } from '../features/auth/authRoutes.js';
 import { useAuthState } from '../features/auth/useAuthState.js';
 import { VerifyEmailScreen } from '../features/auth/VerifyEmailScreen.js';
 import { QueryProvider } from '../services/QueryProvider.js';
 import { SyncProvider } from '../sync/SyncProvider.js';
+
+import { AccountNavigator } from './AccountNavigator.js';
+import { StackContainer } from './StackContainer.js';
 
 export function RootNavigator() {
   const { isLoaded, account } = useAuthState();

@@ -1,10 +1,13 @@
+import { createAccountRepository } from './createAccountRepository.js';
 import { createAiReportRepository } from './createAiReportRepository.js';
 import { createAuthService } from './createAuthService.js';
 import { createCallables } from './createCallables.js';
 import { createCoachRepository } from './createCoachRepository.js';
+import { createListingRepository } from './createListingRepository.js';
 import { createPlanRepository } from './createPlanRepository.js';
 import { createProfileRepository } from './createProfileRepository.js';
 import { createSyncRemote } from './createSyncRemote.js';
+import { createTournamentRepository } from './createTournamentRepository.js';
 
 /** Builds what `useServices` returns, from Firebase and the entry point's device adapters. */
 export function createServices({ firebase, ...device }) {
@@ -17,6 +20,9 @@ export function createServices({ firebase, ...device }) {
     profileRepository: createProfileRepository(firestore),
     planRepository: createPlanRepository(firestore),
     coachRepository: createCoachRepository(firestore),
+    tournamentRepository: createTournamentRepository(firestore),
+    listingRepository: createListingRepository(firestore),
+    accountRepository: createAccountRepository(firestore),
     aiReportRepository: createAiReportRepository(firestore),
   };
 }

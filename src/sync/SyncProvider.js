@@ -1,9 +1,10 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useServices } from '../services/ServicesContext.js';
+
 import { createLocalStore } from './createLocalStore.js';
 import { createSyncEngine } from './createSyncEngine.js';
-import { useServices } from '../services/ServicesContext.js';
 
 const SyncContext = createContext(null);
 

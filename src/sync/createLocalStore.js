@@ -1,10 +1,11 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
+import { createFailure } from '../services/failures.js';
+
 import { createAccountStorage } from './accountStorage.js';
 import { createLocalVersion, mergeRemoteVersion } from './recordVersions.js';
 import { getRecordKey, SYNCED_COLLECTIONS } from './syncedCollections.js';
-import { createFailure } from '../services/failures.js';
 
 const VALUE_PREFIX = 'values/';
 

@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
 
+import { getFailureReason } from '../services/failures.js';
+
 import { getRetryDelayMs } from './getRetryDelayMs.js';
 import { getRecordKey } from './syncedCollections.js';
-import { getFailureReason } from '../services/failures.js';
 
 const MAX_CONCURRENT_PUSHES = 8;
 

@@ -1,12 +1,13 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
+import { getFailureReason } from '../services/failures.js';
+
 import { createOutbox } from './createOutbox.js';
 import { createTimers } from './createTimers.js';
 import { getRetryDelayMs } from './getRetryDelayMs.js';
 import { getCursorName, OVERLAP_MS, pullCollection } from './pullCollection.js';
 import { SYNCED_COLLECTIONS } from './syncedCollections.js';
-import { getFailureReason } from '../services/failures.js';
 
 /** The local value that holds the time of the last complete pull. Undefined on a new phone. */
 export const LAST_PULLED_AT = 'lastPulledAt';

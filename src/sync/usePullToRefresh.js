@@ -1,5 +1,6 @@
-import { useSync } from './SyncProvider.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
+
+import { useSync } from './SyncProvider.js';
 
 /** Returns the `refresh` prop of a Screen. It syncs, and also awaits `refetch` when given. */
 export function usePullToRefresh(refetch) {

@@ -1,7 +1,8 @@
 import { useCallback } from 'react';
 
-import { useSync } from './SyncProvider.js';
 import { useServices } from '../services/ServicesContext.js';
+
+import { useSync } from './SyncProvider.js';
 
 /** Returns a function that writes online-only profile fields, and rejects when offline. */
 export function useUpdateOnlineProfile() {

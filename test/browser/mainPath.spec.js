@@ -16,7 +16,9 @@ test('a new player signs up, follows a plan, logs a session and asks the coach',
   await fetch((await listEmailLinks(email))[0]);
 
   await app.typeInto('Your name', 'Club Player');
+  await app.press('Continue');
   await app.press('Club', 'radio');
+  await app.press('Continue');
   await app.typeInto('Town or city', 'Łódź');
   await app.press('Start training');
 
@@ -26,6 +28,7 @@ test('a new player signs up, follows a plan, logs a session and asks the coach',
   await app.press('I agree');
   await app.press('Save plan');
   await app.press('Start session');
+  await app.press('Type totals');
   await app.typeInto('Attempts', '20');
   await app.typeInto('Successes', '13');
   await app.press('Save session');
@@ -36,7 +39,6 @@ test('a new player signs up, follows a plan, logs a session and asks the coach',
   await expect(app.getText('65.0%')).toBeVisible();
 
   await app.openTab('Coach');
-  await app.press('Ask your coach');
   await app.typeInto('Ask your coach', 'Why do I miss long pots?');
   await app.press('Send');
   await expect(app.getText('Fake coach')).toBeVisible();

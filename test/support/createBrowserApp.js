@@ -1,5 +1,6 @@
-import { createTestAccount } from './createTestAccount.js';
 import { createI18n } from '../../src/i18n/createI18n.js';
+
+import { createTestAccount } from './createTestAccount.js';
 
 /** What a player does in the browser preview. `t` gives the app's strings in `language`. */
 export function createBrowserApp(page, language) {

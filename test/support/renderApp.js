@@ -2,14 +2,18 @@ import { act, cleanupAsync, render, screen } from '@testing-library/react-native
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 
-import { createTestAccount } from './createTestAccount.js';
-import { testFetch } from './testFetch.js';
 import { connectToEmulators } from '../../dev/connectToEmulators.js';
 import { App } from '../../src/App.js';
 import { LANGUAGE_KEY } from '../../src/i18n/LanguageProvider.js';
 import { createServices } from '../../src/services/createServices.js';
+import { createFakeCalendarService } from '../fakes/createFakeCalendarService.js';
+import { createFakeFileSharing } from '../fakes/createFakeFileSharing.js';
 import { createFakeNetworkService } from '../fakes/createFakeNetworkService.js';
+import { createFakePushService } from '../fakes/createFakePushService.js';
 import { createMemoryStorage } from '../fakes/createMemoryStorage.js';
+
+import { createTestAccount } from './createTestAccount.js';
+import { testFetch } from './testFetch.js';
 
 let runningFirebaseApp = null;
 
@@ -33,6 +37,9 @@ export async function renderApp({ account, language, ...deviceOverrides } = {}) 
   const device = {
     storage: createMemoryStorage(),
     network: createFakeNetworkService(),
+    calendar: createFakeCalendarService(),
+    push: createFakePushService(),
+    fileSharing: createFakeFileSharing(),
     ...deviceOverrides,
   };
   if (language) {

@@ -5,7 +5,10 @@ let interceptor = null;
 // Node's own json() builds arrays outside Jest's sandbox. They fail Firestore's
 // `instanceof Array` check when a pulled record is pushed again.
 async function fetchIntoSandbox(url, options) {
-  const response = await nodeFetch(url, options);
+  // While Jest blocks the event loop, an emulator can close an idle socket that fetch then reuses.
+  const headers = new Headers(options?.headers);
+  headers.set('Connection', 'close');
+  const response = await nodeFetch(url, { ...options, headers });
   response.json = async () => JSON.parse(await response.text());
   return response;
 }

@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar } from './Avatar.js';
-import { SyncProblemBanner } from './SyncProblemBanner.js';
-import { TodayCard } from './TodayCard.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useProfile } from '../../sync/useRecords.js';
 import { spacing } from '../../theme/tokens.js';
+
+import { Avatar } from './Avatar.js';
+import { SyncProblemBanner } from './SyncProblemBanner.js';
+import { TodayCard } from './TodayCard.js';
 
 /**
  * What follows the title on every tab. TabScreen renders it, except with `isScrollable={false}`,

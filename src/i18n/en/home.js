@@ -3,6 +3,8 @@ export const home = {
     Coach: 'Coach',
     Plans: 'Plans',
     Progress: 'Progress',
+    Tournaments: 'Tournaments',
+    Mindset: 'Mindset',
   },
   openSettings: 'Profile and settings',
   start: 'Start',

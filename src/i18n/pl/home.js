@@ -3,6 +3,8 @@ export const home = {
     Coach: 'Trener',
     Plans: 'Plany',
     Progress: 'Postępy',
+    Tournaments: 'Turnieje',
+    Mindset: 'Psychika',
   },
   openSettings: 'Profil i ustawienia',
   start: 'Zacznij',

@@ -9,3 +9,7 @@ export * from './plans.js';
 export * from './progress.js';
 export * from './sessions.js';
 export * from './settings.js';
+export * from './drills.js';
+export * from './tournaments.js';
+export * from './listings.js';
+export * from './mindset.js';
