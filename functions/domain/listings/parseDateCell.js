@@ -16,6 +16,8 @@ const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
 const RANGE_SEPARATOR = /-| (to|do) /g;
 // The longest real cell is a range of two dates with weekdays and times.
 const MAX_CELL_LENGTH = 120;
+// A lower two-digit year is more likely a day or an hour, as in "27-03-14" or "14 March 10".
+const MIN_SHORT_YEAR = 20;
 
 // The backreference keeps "8-10.12", a range without a year, from reading as 8 October 2012.
 const NUMERIC_DATE = /^(\d{1,2}) ?([-/. ]) ?(\d{1,2}) ?\2 ?(\d{4}|\d{2})$/;
@@ -30,6 +32,9 @@ const DAY_AND_MONTH = /^(\d{1,2})(?:[/. ]+(\d{1,2}|[^\d\s./-]+))?\.?$/;
 
 /** `year` has two or four digits, and `month` is a number or a name. Returns null if invalid. */
 function buildDate(year, month, day) {
+  if (Number(year) < MIN_SHORT_YEAR) {
+    return null;
+  }
   const monthNumber = findMonth(month) ?? month;
   const date = [year.padStart(4, '20'), monthNumber.padStart(2, '0'), day.padStart(2, '0')].join(
     '-',

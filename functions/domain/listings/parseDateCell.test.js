@@ -65,6 +65,7 @@ test.each([
   ['15-14 November 2026', 'invalid-date'],
   ['14 or 21 November 2026', 'invalid-date'],
   ['2026-11-13T23:00:00Z', 'invalid-date'],
+  ['27-03-14', 'invalid-date'],
   ['TBC', 'invalid-date'],
   ['46340', 'serial-date'],
   ['11/14/2026', 'month-first-date'],

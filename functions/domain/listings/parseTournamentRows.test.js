@@ -88,7 +88,7 @@ describe('table layout', () => {
       { row: 2, reason: 'extra-cells' },
     ],
     ['501 rows', createText(...createNumberedRows(501)), { row: 502, reason: 'too-many-rows' }],
-    ['over a million characters', TEXT.repeat(6000), { reason: 'text-too-long' }],
+    ['over 500,000 characters', TEXT.repeat(6000), { reason: 'text-too-long' }],
   ])('refuses %s', (_, text, error) => {
     expect(parseTournamentRows(text)).toMatchObject({ tournaments: [], errors: [error] });
   });

@@ -7,7 +7,8 @@ export const REQUIRED_IMPORT_COLUMNS = ['name', 'country', 'city', 'startDate', 
 export const OPTIONAL_IMPORT_COLUMNS = ['endDate', 'venue', 'format', 'entryFeeText', 'infoUrl'];
 
 // Room for 500 rows with every field at its limit.
-const MAX_TEXT_LENGTH = 1_000_000;
+const MAX_TEXT_LENGTH = 500_000;
+const MAX_COLUMN_COUNT = 200;
 const DELIMITERS = ['\t', ';', ','];
 const MAX_TITLE_ROWS = 20;
 const MIN_HEADER_MATCHES = 3;
@@ -30,7 +31,9 @@ function alignQuotes(text, delimiter) {
 }
 
 function mapColumns(cells) {
-  return cells.map((cell) => findColumn(cleanCell(cell).replace(HEADER_NOTE, '')));
+  return cells
+    .slice(0, MAX_COLUMN_COUNT)
+    .map((cell) => findColumn(cleanCell(cell).replace(HEADER_NOTE, '')));
 }
 
 function countMatches(cells) {

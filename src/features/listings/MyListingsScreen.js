@@ -37,12 +37,13 @@ function EmptyList({ query, status }) {
       />
     );
   }
+  const isOffline = getFailureReason(query.error) === 'offline';
   return query.isFetching ? (
     <Skeleton count={4} height={96} />
   ) : (
     <ErrorState
-      isOffline={getFailureReason(query.error) === 'offline'}
-      message={getFailureMessage(query.error)}
+      isOffline={isOffline}
+      message={isOffline ? t('listings.needsConnection') : getFailureMessage(query.error)}
       onRetry={() => query.refetch()}
     />
   );

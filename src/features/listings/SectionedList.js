@@ -36,6 +36,6 @@ export function SectionedList({ sections, header, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm },
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   row: { paddingBottom: spacing.md },
 });

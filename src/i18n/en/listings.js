@@ -7,6 +7,7 @@ export const listings = {
   newListing: 'New listing',
   pasteRows: 'Paste rows',
   offline: 'You’re offline. Listings can be changed once you’re connected.',
+  needsConnection: 'Your listings will load once you’re connected.',
   outOfDate: 'This list couldn’t be refreshed, so it may be out of date.',
   empty: {
     draft: {

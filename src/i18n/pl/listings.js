@@ -7,6 +7,7 @@ export const listings = {
   newListing: 'Nowy turniej',
   pasteRows: 'Wklej tabelę',
   offline: 'Brak internetu. Ogłoszenia zmienisz po odzyskaniu połączenia.',
+  needsConnection: 'Ogłoszenia wczytają się po odzyskaniu połączenia.',
   outOfDate: 'Nie udało się odświeżyć listy, więc może być nieaktualna.',
   empty: {
     draft: {
