@@ -57,8 +57,15 @@ test('one session', async ({ app, capture }) => {
   await capture('12-empty-period');
 });
 
-test('no sessions', async ({ app, capture }) => {
+test('no sessions, then one logged offline', async ({ app, capture, context }) => {
   await app.openHome();
   await app.openTab('Progress');
   await capture('13-empty');
+  await context.setOffline(true);
+  await app.press(app.t('progress.logSession'));
+  await app.press(app.t('sessions.save'));
+  await app.getText(app.t('progress.noAttempts')).waitFor();
+  await capture('14-no-drills');
+  await scrollToHeading(app, 'progress.history');
+  await capture('15-not-synced');
 });

@@ -81,6 +81,8 @@ export const WeeklyPracticeCard = memo(function WeeklyPracticeCard() {
   const sessions = useLoggedSessions();
   const budgetMinutes = useProfile().weeklyHours * 60;
   const weeks = listWeeklyMinutes(sessions, today, WEEK_COUNT);
+  const timeText = formatMinutes(weeks.at(-1).minutes);
+  const budgetText = t('progress.ofWeeklyBudget', { budget: formatMinutes(budgetMinutes) });
   const streakWeekCount = countWeekStreak(sessions, today);
   return (
     <Card>
@@ -91,11 +93,16 @@ export const WeeklyPracticeCard = memo(function WeeklyPracticeCard() {
             <Tag icon={Flame} label={t('progress.weekStreak', { count: streakWeekCount })} />
           )}
         </Row>
-        <Row align="baseline" shouldWrap>
-          <Text variant="number">{formatMinutes(weeks.at(-1).minutes)}</Text>
-          <Text color="textSecondary">
-            {t('progress.ofWeeklyBudget', { budget: formatMinutes(budgetMinutes) })}
-          </Text>
+        <Row
+          accessible
+          role="group"
+          aria-label={`${timeText} ${budgetText}`}
+          align="baseline"
+          shouldWrap
+          style={styles.total}
+        >
+          <Text variant="number">{timeText}</Text>
+          <Text color="textSecondary">{budgetText}</Text>
         </Row>
       </Column>
       <WeeklyBars weeks={weeks} budgetMinutes={budgetMinutes} />
@@ -107,6 +114,7 @@ export const WeeklyPracticeCard = memo(function WeeklyPracticeCard() {
 });
 
 const styles = StyleSheet.create({
+  total: { rowGap: 0 },
   plot: { height: PLOT_HEIGHT },
   bar: { flex: 1, borderRadius: 5, backgroundColor: colors.accentEnd, opacity: 0.6 },
   currentBar: { backgroundColor: colors.accent, opacity: 1 },

@@ -94,8 +94,7 @@ test('names the weakest skill', async () => {
 test('shows this week’s time against the weekly hours', async () => {
   await openProgress({ 0: { minutes: 135 }, 7: { minutes: 30 } });
 
-  expect(await screen.findByText('2 h 15 min')).toBeOnTheScreen();
-  expect(screen.getByText('of 4 h')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('2 h 15 min of 4 h')).toBeOnTheScreen();
 });
 
 test('a drill opens its own trend with its best of all time', async () => {
