@@ -20,7 +20,7 @@ import { useSavedTournament } from './saved/useSavedTournament.js';
 import { TournamentTags } from './TournamentTags.js';
 import { useDistanceText } from './useDistanceText.js';
 
-function DateBlock({ date, isActive }) {
+const DateBlock = memo(function DateBlock({ date, isActive }) {
   const { formatDate } = useFormat();
   const year = date.slice(0, 4);
   const isThisYear = useToday().startsWith(year);
@@ -39,7 +39,7 @@ function DateBlock({ date, isActive }) {
       )}
     </Column>
   );
-}
+});
 
 export const TournamentCard = memo(function TournamentCard({ tournament }) {
   const { t } = useTranslation();

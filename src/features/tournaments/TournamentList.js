@@ -13,6 +13,9 @@ import { TournamentCard } from './TournamentCard.js';
 // New results replace the old ones from the top, so no row is kept in place.
 const SCROLL_ANCHORING = { disabled: true };
 
+// Every new result re-renders the cards in this margin too, so it holds about one card.
+const DRAW_DISTANCE = 120;
+
 // An item is a section's title or a tournament.
 const isTitle = (item) => typeof item === 'string';
 const getItemType = (item) => (isTitle(item) ? 'title' : 'tournament');
@@ -42,6 +45,7 @@ export function TournamentList({ sections, header, empty, footer, onRefresh }) {
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={<Column style={styles.header}>{header}</Column>}
       ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
       ListFooterComponent={<Column>{footer}</Column>}

@@ -9,6 +9,7 @@ import { useProfile } from '../../sync/useRecords.js';
 import { TabNotices, TabScreen } from '../home/TabScreen.js';
 
 import { SavedTournamentList } from './saved/SavedTournamentList.js';
+import { SearchFiltersProvider } from './search/SearchFiltersProvider.js';
 import { TournamentSearch } from './search/TournamentSearch.js';
 
 const VIEWS = ['find', 'saved'];
@@ -43,8 +44,13 @@ export function TournamentsScreen({ navigation }) {
 
   return (
     <TabScreen title={t('tournaments.title')} isScrollable={false}>
-      <TournamentSearch header={header} isVisible={view === 'find'} />
-      {view === 'saved' && <SavedTournamentList header={header} onFind={() => setView('find')} />}
+      <SearchFiltersProvider>
+        {view === 'find' ? (
+          <TournamentSearch header={header} />
+        ) : (
+          <SavedTournamentList header={header} onFind={() => setView('find')} />
+        )}
+      </SearchFiltersProvider>
     </TabScreen>
   );
 }

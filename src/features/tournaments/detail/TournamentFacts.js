@@ -13,7 +13,7 @@ import { Column, Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { useToastAction } from '../../../components/useToastAction.js';
-import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens.js';
+import { spacing } from '../../../theme/tokens.js';
 import { useDistanceText } from '../useDistanceText.js';
 import { useFormatDates } from '../useFormatDates.js';
 
@@ -22,7 +22,7 @@ function Fact({ icon, label, value, note, ...valueProps }) {
     return null;
   }
   return (
-    <Row gap="md" style={{ minHeight: MIN_TOUCH_SIZE }}>
+    <Row gap="md" style={{ paddingVertical: spacing.xs }}>
       <Icon icon={icon} />
       <Column gap="none" isFlexible>
         <Text variant="caption" color="textSecondary">
@@ -48,7 +48,7 @@ export function TournamentFacts({ tournament }) {
   const { startDate, endDate, country, format, entryFeeText } = tournament;
   const dateStyle = startDate === endDate ? 'weekdayLong' : 'weekdayShort';
   return (
-    <Card style={{ gap: spacing.sm }}>
+    <Card style={{ gap: spacing.xs, paddingVertical: spacing.md }}>
       <Fact
         icon={Calendar}
         label={t('tournaments.detail.when')}

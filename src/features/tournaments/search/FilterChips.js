@@ -1,6 +1,6 @@
 import { COUNTRIES, TOURNAMENT_LEVELS } from '@baulkline/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
@@ -12,7 +12,8 @@ import { useFormatDates } from '../useFormatDates.js';
 import { CountryAndLevelSheet } from './CountryAndLevelSheet.js';
 import { DateRangeSheet } from './DateRangeSheet.js';
 
-export function FilterChips({ filters, onChange }) {
+/** Each filter is a prop of its own, so that a change of the search text skips this render. */
+export const FilterChips = memo(function FilterChips({ onChange, ...filters }) {
   const { t } = useTranslation();
   const { city } = useProfile();
   const { formatDateFilter } = useFormatDates();
@@ -82,7 +83,7 @@ export function FilterChips({ filters, onChange }) {
       {openSheetName === 'dates' && <DateRangeSheet {...sheetProps} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The row runs to the screen's edges, so that a cut-off chip shows that it scrolls.

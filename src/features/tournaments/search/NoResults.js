@@ -7,10 +7,13 @@ import { Skeleton } from '../../../components/Skeleton.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { ListingReadError } from '../ListingReadError.js';
 
+import { useChangeFilters } from './SearchFiltersProvider.js';
+
 /** `hiddenCount` is the number of tournaments that match `text` but not the other filters. */
-export function NoResults({ text, hiddenCount, isComplete, error, onChangeFilters, onRetry }) {
+export function NoResults({ text, hiddenCount, isComplete, error, onRetry }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const changeFilters = useChangeFilters();
   if (error || !isOnline) {
     return <ListingReadError onRetry={onRetry} />;
   }
@@ -29,14 +32,14 @@ export function NoResults({ text, hiddenCount, isComplete, error, onChangeFilter
     return renderEmptyState(
       t('tournaments.search.hiddenByFilters', { count: hiddenCount }),
       t('tournaments.search.widen'),
-      () => onChangeFilters(WIDEST_TOURNAMENT_FILTERS),
+      () => changeFilters(WIDEST_TOURNAMENT_FILTERS),
     );
   }
   if (text.trim() !== '') {
     return renderEmptyState(
       t('tournaments.search.noTextMatch'),
       t('tournaments.search.startAgain'),
-      () => onChangeFilters({ text: '' }),
+      () => changeFilters({ text: '' }),
     );
   }
   return renderEmptyState(

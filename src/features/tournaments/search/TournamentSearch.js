@@ -10,50 +10,41 @@ import { useToday } from '../../../hooks/useToday.js';
 import { useProfile } from '../../../sync/useRecords.js';
 import { TournamentList } from '../TournamentList.js';
 
-import { FilterChips } from './FilterChips.js';
 import { NoResults } from './NoResults.js';
-import { SearchField } from './SearchField.js';
-import { useNextFrameValue } from './useNextFrameValue.js';
-import { useSearchFilters } from './useSearchFilters.js';
+import { SearchControls } from './SearchControls.js';
+import { useAppliedFilters } from './SearchFiltersProvider.js';
 import { useUpcomingTournaments } from './useUpcomingTournaments.js';
 
-/** It stays mounted while not `isVisible`, so that the text and the filters are kept. */
-export function TournamentSearch({ header, isVisible }) {
+export function TournamentSearch({ header }) {
   const { t } = useTranslation();
   const today = useToday();
   const profile = useProfile();
   const isOnline = useIsOnline();
   const { entries, isComplete, error, refetch } = useUpcomingTournaments();
-  const [filters, changeFilters] = useSearchFilters();
-  // The field and the chips respond first, and the results follow.
-  const appliedFilters = useNextFrameValue(filters);
+  const filters = useAppliedFilters();
 
   const sections = useMemo(() => {
-    const { local, other } = searchTournaments(entries, appliedFilters, { profile, today });
+    const { local, other } = searchTournaments(entries, filters, { profile, today });
     const otherTitle = t(`tournaments.search.${local.length > 0 ? 'elsewhere' : 'upcoming'}`);
     return [
       { title: t('tournaments.search.inCity', { city: profile.city }), tournaments: local },
       { title: otherTitle, tournaments: other },
     ];
-  }, [entries, appliedFilters, profile, t, today]);
+  }, [entries, filters, profile, t, today]);
   const hasResults = sections.some(({ tournaments }) => tournaments.length > 0);
 
   function countUnfilteredMatches() {
-    const widestFilters = { ...appliedFilters, ...WIDEST_TOURNAMENT_FILTERS, isNearMyCity: false };
+    const widestFilters = { ...filters, ...WIDEST_TOURNAMENT_FILTERS, isNearMyCity: false };
     return searchTournaments(entries, widestFilters, { profile, today }).other.length;
   }
 
-  if (!isVisible) {
-    return null;
-  }
   return (
     <TournamentList
       sections={sections}
       header={
         <>
           {header}
-          <SearchField value={filters.text} onChange={(text) => changeFilters({ text })} />
-          <FilterChips filters={filters} onChange={changeFilters} />
+          <SearchControls />
           {hasResults && <OfflineBanner message={t('tournaments.search.offline')} />}
           {hasResults && isOnline && error && (
             <Banner
@@ -66,11 +57,10 @@ export function TournamentSearch({ header, isVisible }) {
       empty={
         !hasResults && (
           <NoResults
-            text={appliedFilters.text}
+            text={filters.text}
             hiddenCount={countUnfilteredMatches()}
             isComplete={isComplete}
             error={error}
-            onChangeFilters={changeFilters}
             onRetry={refetch}
           />
         )
