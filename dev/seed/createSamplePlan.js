@@ -1,7 +1,8 @@
 import {
   addCalendarDays,
-  allocateDrills,
+  createPlannedDrill,
   findCatalogDrill,
+  getDefaultStartRate,
   getPlanDayDate,
   listSessionDays,
 } from '@baulkline/domain';
@@ -21,6 +22,18 @@ const ROUTINES = [
     drillIds: ['blue-to-pink', 'angled-long-red', 'three-reds-and-colours'],
   },
 ];
+
+/** Divides `minutes` equally between catalogue `drills`, with the targets of a new player. */
+export function allocateDrills(drills, minutes) {
+  return drills.map((drill) =>
+    createPlannedDrill({
+      drill,
+      minutes: Math.floor(minutes / drills.length),
+      startRate: getDefaultStartRate(drill),
+      progress: 0,
+    }),
+  );
+}
 
 /** Returns `{ plan, plannedSessions }` with every session pending. `fields` override the plan's. */
 export function createPlanWithSessions(fields) {

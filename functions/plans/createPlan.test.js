@@ -8,7 +8,7 @@ import {
   sumPlannedMinutes,
   swapSessionDrills,
 } from '@baulkline/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { chooseFakePlanDrills } from '../../test/fakes/chooseFakePlanDrills.js';
 

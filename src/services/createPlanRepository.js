@@ -4,12 +4,6 @@ import { createFailure } from './failures.js';
 import { fromSnapshot, toDocuments } from './firestoreDocuments.js';
 import { withTimeout } from './withTimeout.js';
 
-/** The rules refuse a version whose `updatedAt` is not later than the stored one. */
-function createNextVersion(stored, fields, nowMs) {
-  const updatedAt = Math.max(nowMs, (stored?.updatedAt ?? 0) + 1);
-  return { createdAt: nowMs, ...fields, updatedAt, isDeleted: false };
-}
-
 export function createPlanRepository(firestore) {
   async function writePlan(transaction, options) {
     const { userId, plan, sessions, drills, expectedActivePlanId, archivedPlanId } = options;
@@ -18,20 +12,16 @@ export function createPlanRepository(firestore) {
       const snapshot = await transaction.get(doc(firestore, collection, id));
       return snapshot.exists() ? fromSnapshot(snapshot) : null;
     }
-    function writeRecord(collection, fields, stored = null) {
-      const [{ path, data }] = toDocuments(
-        userId,
-        collection,
-        createNextVersion(stored, fields, nowMs),
-      );
+    function writeRecord(collection, fields) {
+      const record = { createdAt: nowMs, updatedAt: nowMs, isDeleted: false, ...fields };
+      const [{ path, data }] = toDocuments(userId, collection, record);
       transaction.set(doc(firestore, path), data);
     }
 
-    const [{ activePlanId }, storedPlan, archivedPlan, ...storedDrills] = await Promise.all([
+    const [{ activePlanId }, storedPlan, archivedPlan] = await Promise.all([
       readRecord('profiles', userId),
       readRecord('plans', plan.id),
       archivedPlanId && readRecord('plans', archivedPlanId),
-      ...drills.map(({ id }) => readRecord('drills', id)),
     ]);
     // An earlier attempt was committed, and its acknowledgement was lost.
     if (storedPlan) {
@@ -47,22 +37,19 @@ export function createPlanRepository(firestore) {
       syncedAt: serverTimestamp(),
     });
     if (archivedPlan && !archivedPlan.isDeleted) {
-      writeRecord('plans', { ...archivedPlan, status: 'archived' }, archivedPlan);
+      // The rules refuse a version whose `updatedAt` is not later than the stored one.
+      const updatedAt = Math.max(nowMs, archivedPlan.updatedAt + 1);
+      writeRecord('plans', { ...archivedPlan, status: 'archived', updatedAt });
     }
     writeRecord('plans', plan);
     sessions.forEach((session) => writeRecord('plannedSessions', session));
-    drills.forEach((drill, index) => {
-      const stored = storedDrills[index];
-      if (!stored || stored.isDeleted) {
-        writeRecord('drills', drill, stored);
-      }
-    });
+    drills.forEach((drill) => writeRecord('drills', drill));
   }
 
   return {
     /**
      * In one transaction: stores `plan` and its `sessions`, makes it the active plan, archives
-     * `archivedPlanId` unless null, and adds those of `drills` that are not in the library.
+     * `archivedPlanId` unless null, and adds `drills` to the library.
      * Repeating it for the same `plan.id` changes nothing. Rejects with reason
      * "active-plan-changed" when another phone has replaced `expectedActivePlanId`.
      */

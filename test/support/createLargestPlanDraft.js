@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  allocateDrills,
-  CATEGORIES,
-  DRILL_CATALOG,
-  getPlanEndDate,
-  getToday,
-} from '@baulkline/domain';
+import { CATEGORIES, DRILL_CATALOG, getPlanEndDate, getToday } from '@baulkline/domain';
+
+import { allocateDrills } from '../../dev/seed/createSamplePlan.js';
 
 const LONGEST_TITLE = 'ż'.repeat(80);
 

@@ -13,8 +13,8 @@ export const MAX_PLAN_DAYS = 30;
 export const MAX_SESSIONS_PER_WEEK = 7;
 export const MAX_PLANNED_SESSION_MINUTES = 180;
 
-/** Covers two model calls and the reads around them. */
-export const PLAN_GENERATION_TIMEOUT_SECONDS = 90;
+/** Covers two model calls of up to 90 seconds (see createChatClient), and the reads. */
+export const PLAN_GENERATION_TIMEOUT_SECONDS = 200;
 
 /** The categories that plans for a level are weighted towards. */
 export const LEVEL_PRIORITY_CATEGORIES = {

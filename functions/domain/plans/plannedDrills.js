@@ -25,15 +25,3 @@ export function createPlannedDrill({ drill, minutes, startRate, progress }) {
 export function getPlanProgress(dayIndex, lengthDays) {
   return (dayIndex - 1) / lengthDays;
 }
-
-/** Divides `minutes` equally between catalogue `drills`, with the targets of a new player. */
-export function allocateDrills(drills, minutes) {
-  return drills.map((drill) =>
-    createPlannedDrill({
-      drill,
-      minutes: Math.floor(minutes / drills.length),
-      startRate: getDefaultStartRate(drill),
-      progress: 0,
-    }),
-  );
-}

@@ -1,11 +1,9 @@
 import { addCalendarDays, getPlanDayIndex, getWeekStart } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card.js';
-import { Icon } from '../../components/Icon.js';
 import { Column, Row } from '../../components/Layout.js';
 import { ProgressRing } from '../../components/ProgressRing.js';
 import { Text } from '../../components/Text.js';
@@ -64,7 +62,6 @@ export function PlanCard({ plan }) {
             </Text>
             <FocusTags focus={plan.focus} />
           </Column>
-          {!isActive && <Icon icon={ChevronRight} color="textSecondary" />}
         </Row>
       </Touchable>
       {isActive && (

@@ -1,5 +1,6 @@
 import { addCalendarDays } from '@baulkline/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
 
 import { readRows } from '../../../dev/emulatorAdmin.js';
 import { createSampleTraining } from '../../../dev/seed/createSampleTraining.js';
@@ -14,7 +15,7 @@ async function openGenerator(accountOptions) {
   return app;
 }
 
-/** Opens the preview of a plan of `lengthDays`, with sessions on days 1 and 3. */
+/** Opens the preview of a plan of `lengthDays`, with sessions on days 1, 3, 5 and so on. */
 async function openPreview({ lengthDays, ...accountOptions }) {
   const app = await openGenerator(accountOptions);
   await typeInto('Length in days', String(lengthDays));
@@ -29,8 +30,8 @@ async function saveAndReadSessions({ userId }) {
   return readRows('plannedSessions', userId);
 }
 
-function getFirstRemoveLabel() {
-  return screen.getAllByRole('button', { name: /^Remove: / })[0].props.accessibilityLabel;
+function removeTodaysSession() {
+  return press(`Remove: ${format(Date.now(), 'EEEE d MMMM')}`);
 }
 
 describe('the generator', () => {
@@ -58,6 +59,17 @@ describe('the generator', () => {
     await slideTo('Sessions a week', 4);
 
     expect(screen.getByText('45 min a session, from your 3 h a week.')).toBeOnTheScreen();
+  });
+
+  test('caps the length at the target date', async () => {
+    await openGenerator();
+    await press(/^Target date/);
+    await press(format(Date.now(), 'EEEE d MMMM'));
+
+    await typeInto('Length in days', '5');
+
+    expect(screen.getByLabelText('Length in days')).toHaveDisplayValue('1');
+    expect(screen.getByText('The plan can’t run past your target date.')).toBeOnTheScreen();
   });
 
   test('refuses a length that is not a whole number', async () => {
@@ -118,7 +130,7 @@ describe('the preview', () => {
   test('does not save a removed session', async () => {
     const { account } = await openPreview({ lengthDays: 3 });
 
-    await press(getFirstRemoveLabel());
+    await removeTodaysSession();
 
     expect(await saveAndReadSessions(account)).toMatchObject([{ dayIndex: 3 }]);
   });
@@ -126,7 +138,7 @@ describe('the preview', () => {
   test('restores a removed session with Undo', async () => {
     const { account } = await openPreview({ lengthDays: 3 });
 
-    await press(getFirstRemoveLabel());
+    await removeTodaysSession();
     await press('Undo');
 
     expect(await saveAndReadSessions(account)).toHaveLength(2);

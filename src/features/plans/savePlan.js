@@ -6,6 +6,7 @@ import { createPlanRecords } from './createPlanRecords.js';
 import { selectPlans } from './selectPlans.js';
 
 const CHANGED_COLLECTIONS = ['profiles', 'plans', 'plannedSessions', 'drills'];
+const CONFLICT_REASONS = ['active-plan-changed', 'refused'];
 
 function readActivePlan(store) {
   const { profiles, plans, plannedSessions } = store.state.getState().records;
@@ -20,6 +21,18 @@ function readActivePlan(store) {
 }
 
 /**
+ * Returns those of `drills` that are not in the library, each with the earliest `updatedAt` that
+ * the rules accept. Any edit by the player is then later and wins, even one queued on another phone.
+ */
+function listMissingDrills(store, drills) {
+  return drills.flatMap((drill) => {
+    const stored = store.getEntry('drills', drill.id)?.record;
+    const isInLibrary = stored?.isDeleted === false;
+    return isInLibrary ? [] : [{ ...drill, updatedAt: (stored?.updatedAt ?? 0) + 1 }];
+  });
+}
+
+/**
  * Stores `draft` as the active plan and brings it to this phone. Resolves to false when
  * `confirmArchive(activePlan)` is declined.
  */
@@ -30,22 +43,23 @@ export async function savePlan(options) {
   if (archivedPlan && !(await confirmArchive(archivedPlan))) {
     return false;
   }
-  // A queued edit or deletion must reach the server before the transaction reads that record.
-  await engine.flushOutbox();
+  await Promise.all([engine.flushOutbox(), engine.pullChanges(['drills'])]);
   const { plan, sessions, drills } = createPlanRecords({ userId: store.userId, language, draft });
-  const libraryDrills = store.state.getState().records.drills;
   try {
     await planRepository.activatePlan({
       userId: store.userId,
       plan,
       sessions,
-      drills: drills.filter(({ id }) => !libraryDrills[id]),
+      drills: listMissingDrills(store, drills),
       expectedActivePlanId: activePlanId,
       archivedPlanId: archivedPlan?.id ?? null,
     });
   } catch (error) {
-    const isOutdated = getFailureReason(error) === 'active-plan-changed';
-    if (isOutdated && (await engine.pullChanges(CHANGED_COLLECTIONS))) {
+    // The rules refuse the commit when another phone has just added one of the same drills.
+    if (CONFLICT_REASONS.includes(getFailureReason(error))) {
+      await engine.pullChanges(CHANGED_COLLECTIONS);
+    }
+    if (readActivePlan(store).activePlanId !== activePlanId) {
       // The player is now asked about the plan that the other phone saved.
       return savePlan(options);
     }

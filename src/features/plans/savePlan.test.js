@@ -105,7 +105,7 @@ test('two phones that save at once leave one active plan', async () => {
   const account = await createTestAccount();
   const phones = [await openClient(account), await openClient(account)];
 
-  await Promise.allSettled(phones.map((client) => saveDraft(client, createDraft())));
+  await Promise.all(phones.map((client) => saveDraft(client, createDraft())));
 
   const { activePlanId } = await readDocument(`profiles/${account.userId}`);
   const statuses = Object.entries(await readPlanStatuses(account));
@@ -122,6 +122,20 @@ test('a plan that has ended is replaced without being archived', async () => {
 
   expect(confirmArchive).not.toHaveBeenCalled();
   expect(Object.values(await readPlanStatuses(account))).not.toContain('archived');
+});
+
+test('a drill edited earlier on an offline phone keeps its edit', async () => {
+  const account = await createTestAccount();
+  const [onlineClient, offlineClient] = [await openClient(account), await openClient(account)];
+  const draft = createDraft();
+  const [drill] = createPlanRecords({ userId: account.userId, language: 'en', draft }).drills;
+  const record = { ...drill, name: 'My blacks' };
+  await offlineClient.store.saveRecords([{ collection: 'drills', record }]);
+
+  await saveDraft(onlineClient, draft);
+  await offlineClient.engine.flushOutbox();
+
+  expect(await readDocument(`drills/${drill.id}`)).toMatchObject({ name: 'My blacks' });
 });
 
 describe('a library drill that changed on another phone', () => {

@@ -62,7 +62,7 @@ export const plans = {
     generate: 'Build my plan',
     offline: 'Building a plan needs a connection.',
     waitTitle: 'Building your plan',
-    waitMessage: 'Your coach is choosing drills for your level. This can take up to a minute.',
+    waitMessage: 'Your coach is choosing drills for your level. This can take a minute or so.',
   },
   preview: {
     title: 'Plan preview',
@@ -142,6 +142,7 @@ export const plans = {
     lengthDays: { min_value: 'A plan needs at least 1 day.' },
   },
   failures: {
+    refused: 'The plan couldn’t be saved. Please try again.',
     'invalid-plan': 'Your coach couldn’t put together a sound plan this time. Please try again.',
     'daily-limit': 'You’ve built as many plans as you can today. Try again after midnight.',
     'target-date-past': 'Your target date has passed. Choose a later one, or clear it.',

@@ -64,7 +64,7 @@ export const plans = {
     generate: 'Ułóż plan',
     offline: 'Ułożenie planu wymaga internetu.',
     waitTitle: 'Układamy Twój plan',
-    waitMessage: 'Trener dobiera ćwiczenia do Twojego poziomu. Może to potrwać do minuty.',
+    waitMessage: 'Trener dobiera ćwiczenia do Twojego poziomu. Może to potrwać około minuty.',
   },
   preview: {
     title: 'Podgląd planu',
@@ -145,6 +145,7 @@ export const plans = {
     lengthDays: { min_value: 'Plan musi trwać co najmniej 1 dzień.' },
   },
   failures: {
+    refused: 'Nie udało się zapisać planu. Spróbuj ponownie.',
     'invalid-plan': 'Trenerowi nie udało się tym razem ułożyć dobrego planu. Spróbuj ponownie.',
     'daily-limit': 'Dzisiejszy limit planów został wykorzystany. Spróbuj po północy.',
     'target-date-past': 'Data docelowa już minęła. Wybierz późniejszą albo ją usuń.',
