@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radii, spacing, tints } from '../theme/tokens.js';
@@ -7,7 +8,7 @@ import { Row } from './Layout.js';
 import { Text } from './Text.js';
 
 /** A read-only pill. `color` is a key of `tints`. */
-export function Tag({ label, icon, color = 'accent' }) {
+export const Tag = memo(function Tag({ label, icon, color = 'accent' }) {
   return (
     <Row gap="xs" style={[styles.tag, { backgroundColor: tints[color] }]}>
       {icon && <Icon icon={icon} size={13} color={color} />}
@@ -16,7 +17,7 @@ export function Tag({ label, icon, color = 'accent' }) {
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {
