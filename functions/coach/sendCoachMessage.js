@@ -13,27 +13,32 @@ const CONTEXT_MESSAGE_COUNT = 20;
 // Servers disagree on the name of the token limit, so the length is limited here.
 const MAX_REPLY_LENGTH = 6000;
 
-async function fetchConversation(firestore, message) {
-  const [thread, history] = await Promise.all([
-    firestore.doc(`coachThreads/${message.threadId}`).get(),
-    queryThreadMessages(firestore, message)
-      .limit(CONTEXT_MESSAGE_COUNT - 1)
-      .get(),
-    fetchConsentingProfile(firestore, message.userId),
+async function fetchAuthorizedThread(firestore, { userId, threadId }) {
+  const [thread] = await Promise.all([
+    firestore.doc(`coachThreads/${threadId}`).get(),
+    fetchConsentingProfile(firestore, userId),
   ]);
-  requireThreadOwner(thread, message.userId);
+  requireThreadOwner(thread, userId);
+  return thread;
+}
+
+async function fetchHistory(firestore, message, thread) {
   // The messages of a deleted thread remain until deleteThreadMessages has run.
-  const snapshots = thread.exists ? history.docs : [];
-  return { thread, history: snapshots.map((snapshot) => snapshot.data()).reverse() };
+  if (!thread.exists) {
+    return [];
+  }
+  const historyQuery = queryThreadMessages(firestore, message).limit(CONTEXT_MESSAGE_COUNT - 1);
+  return (await historyQuery.get()).docs.map((snapshot) => snapshot.data()).reverse();
 }
 
 /** Streams the model's reply, then the injury notice. A failure also settles `claim`. */
-async function streamReply({ message, history, claim, sendChunk }, { firestore, model }) {
+async function streamReply({ message, historyPromise, claim, sendChunk }, { firestore, model }) {
   const hasInjuryNotice = isAboutInjury(message.text);
   const suffix = hasInjuryNotice ? getInjuryNoticeSuffix(message.context.language) : '';
   let body = '';
   try {
-    for await (const chunk of model.streamCoachReply(createModelRequest(message, history))) {
+    const request = createModelRequest(message, await historyPromise);
+    for await (const chunk of model.streamCoachReply(request)) {
       if (body.length + chunk.length > MAX_REPLY_LENGTH) {
         throw createModelFailure(`Reply exceeds ${MAX_REPLY_LENGTH} characters`);
       }
@@ -61,7 +66,10 @@ export async function sendCoachMessage({ userId, input, response }, dependencies
   // The reply is finished and stored even if the phone disconnects, so that its retry finds it.
   const sendChunk = (chunk) => response.sendChunk(chunk).catch(() => {});
 
-  const { thread, history } = await fetchConversation(firestore, message);
+  const thread = await fetchAuthorizedThread(firestore, message);
+  // The history loads during the claim. streamReply reports its failure, and refunds the claim.
+  const historyPromise = fetchHistory(firestore, message, thread);
+  historyPromise.catch(() => {});
   const claim = await claimMessage(message, dependencies);
   const { storedReply, remainingMessageCount } = claim;
   if (storedReply) {
@@ -70,7 +78,7 @@ export async function sendCoachMessage({ userId, input, response }, dependencies
     return { text, hasInjuryNotice, remainingMessageCount };
   }
 
-  const reply = await streamReply({ message, history, claim, sendChunk }, dependencies);
+  const reply = await streamReply({ message, historyPromise, claim, sendChunk }, dependencies);
   try {
     await storeExchange({ message, reply, initialThread: thread }, dependencies);
   } catch (error) {

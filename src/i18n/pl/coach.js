@@ -4,7 +4,7 @@ export const coach = {
   topics: {
     technique: 'Technika',
     tactics: 'Taktyka',
-    matchprep: 'Mecze',
+    matchprep: 'Mecz',
     general: 'Ogólne',
   },
   ask: 'Zapytaj trenera',
