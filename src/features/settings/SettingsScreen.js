@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
@@ -19,22 +21,12 @@ import { PreferencesCard } from './PreferencesCard.js';
 import { ProfileCard } from './ProfileCard.js';
 import { SyncStatusRow } from './SyncStatusRow.js';
 
-export function SettingsScreen({ navigation }) {
+function LowerSections() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const signOut = useSignOut();
   return (
-    <Screen title={t('settings.title')}>
-      <ProfileCard />
-
-      <SectionTitle title={t('settings.sections.account')} />
-      <AccountCard />
-
-      <SectionTitle title={t('settings.sections.notifications')} />
-      <ReminderSettings />
-
-      <SectionTitle title={t('settings.sections.preferences')} />
-      <PreferencesCard />
-
+    <>
       <SectionTitle title={t('settings.sections.data')} />
       <Card isList>
         <SyncStatusRow />
@@ -69,6 +61,28 @@ export function SettingsScreen({ navigation }) {
         isLoading={signOut.isPending}
         onPress={signOut.run}
       />
+    </>
+  );
+}
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  // The sections that start off screen render afterwards, so that Settings opens sooner.
+  const hasFirstRenderCommitted = useDeferredValue(true, false);
+  return (
+    <Screen title={t('settings.title')}>
+      <ProfileCard />
+
+      <SectionTitle title={t('settings.sections.account')} />
+      <AccountCard />
+
+      <SectionTitle title={t('settings.sections.notifications')} />
+      <ReminderSettings />
+
+      <SectionTitle title={t('settings.sections.preferences')} />
+      <PreferencesCard />
+
+      {hasFirstRenderCommitted && <LowerSections />}
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { listEmailLinks, readDocument } from '../../../dev/emulatorAdmin.js';
 import { createSampleTraining } from '../../../dev/seed/createSampleTraining.js';
 import { createTestCredentials } from '../../../test/support/createTestAccount.js';
 import { renderHome } from '../../../test/support/renderApp.js';
+import { setSwitch } from '../../../test/support/tournamentActions.js';
 import { press, typeInto } from '../../../test/support/userActions.js';
 
 async function openSettings(accountOptions) {
@@ -60,8 +61,7 @@ test('switches the language', async () => {
 test('withdraws AI consent on the server', async () => {
   const { account } = await openSettings();
 
-  const consentSwitch = await screen.findByRole('switch', { name: 'AI coach' });
-  await act(async () => void fireEvent(consentSwitch, 'valueChange', false));
+  await setSwitch('AI coach', false);
 
   await waitForProfile(account, { aiConsentAt: null });
 });

@@ -123,7 +123,7 @@ describe('sign-out', () => {
     await press('Profile and settings');
 
     expect(await screen.findByText('Next Player')).toBeOnTheScreen();
-    expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+    expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
   });
 });
 

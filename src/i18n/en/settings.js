@@ -90,7 +90,7 @@ export const settings = {
       },
       ai: {
         title: 'What goes to the AI',
-        text: 'Nothing, until you agree. Then your questions, level, training results, plan, check-ins and saved tournament details are sent to an AI service to write replies, plans and pep talks. Your name and e-mail address are not, unless you type them in a message. You can turn this off in Settings at any time.',
+        text: 'Nothing, until you agree. Then your questions, level, training results, plan, check-ins and saved tournament details are sent to an AI service to write replies, plans and pep talks. The name and e-mail address on your account are not. You can turn this off in Settings at any time.',
       },
       phone: {
         title: 'Your phone',

@@ -92,7 +92,7 @@ export const settings = {
       },
       ai: {
         title: 'Co trafia do AI',
-        text: 'Nic, dopóki się nie zgodzisz. Potem Twoje pytania, poziom, wyniki treningów, plan, oceny pewności siebie i dane zapisanych turniejów trafiają do usługi AI, która pisze odpowiedzi, plany i słowa otuchy. Imię i adres e-mail nie są wysyłane, chyba że wpiszesz je w wiadomości. W każdej chwili możesz to wyłączyć w ustawieniach.',
+        text: 'Nic, dopóki się nie zgodzisz. Potem Twoje pytania, poziom, wyniki treningów, plan, oceny pewności siebie i dane zapisanych turniejów trafiają do usługi AI, która pisze odpowiedzi, plany i słowa otuchy. Imię i adres e-mail z Twojego konta nie są wysyłane. W każdej chwili możesz to wyłączyć w ustawieniach.',
       },
       phone: {
         title: 'Twój telefon',
