@@ -89,7 +89,7 @@ test('free practice', async ({ app, capture }) => {
   await app.press(t('sessions.scoring.made'));
   await capture('17-scoring-own-drill');
   await app.press(t('sessions.scoring.position', { number: 2, total: 2 }));
-  await app.press(/^1\./);
+  await app.press(new RegExp(DRILL_CATALOG[0].text[app.language].name), 'radio');
   await capture('18-scoring-invalid-totals');
 });
 

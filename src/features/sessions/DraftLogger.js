@@ -28,12 +28,12 @@ export function DraftLogger({ initialDraft }) {
 
   async function saveDraft(fields) {
     await saveSession({ ...fields, id: draft.id, plannedSessionId: draft.plannedSessionId });
-    removeDraftAndClose();
+    await removeDraftAndClose();
   }
 
   async function discardDraft() {
     if (await confirmDiscard()) {
-      removeDraftAndClose();
+      await removeDraftAndClose();
     }
   }
 

@@ -9,6 +9,10 @@ import { useSync } from '../../sync/SyncProvider.js';
 
 import { SESSION_DRAFT_NAME } from './useDraftSummary.js';
 
+function waitForNextFrame() {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
+}
+
 /** Holds the open draft, and stores each version of it that is not empty. */
 export function useDraftEditor(initialDraft) {
   const { t } = useTranslation();
@@ -49,8 +53,10 @@ export function useDraftEditor(initialDraft) {
   // The timer stops after a long gap without activity, and would otherwise wait for a tap.
   useOnForeground(() => updateDraft((current) => current));
 
-  function removeDraftAndClose() {
+  async function removeDraftAndClose() {
     store.setValue(SESSION_DRAFT_NAME, undefined);
+    // Lets the toast of a save appear before the slower render of the navigation.
+    await waitForNextFrame();
     if (navigation.isFocused()) {
       navigation.goBack();
     }

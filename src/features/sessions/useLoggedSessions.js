@@ -1,7 +1,9 @@
-import { useRecords } from '../../sync/useRecords.js';
+import { startTransition, useEffect, useState } from 'react';
+
+import { useSync } from '../../sync/SyncProvider.js';
 
 // Every subscriber shares one sort of each version of the history.
-const sortedSessionsByList = new WeakMap();
+const sortedSessionsByVersion = new WeakMap();
 
 function compareNewestFirst(first, second) {
   if (first.date === second.date) {
@@ -10,14 +12,29 @@ function compareNewestFirst(first, second) {
   return first.date < second.date ? 1 : -1;
 }
 
-/** Returns every logged session, newest first. */
-export function useLoggedSessions() {
-  return getSortedSessions(useRecords('loggedSessions'));
+function getSortedSessions(sessionsById) {
+  if (!sortedSessionsByVersion.has(sessionsById)) {
+    sortedSessionsByVersion.set(sessionsById, Object.values(sessionsById).sort(compareNewestFirst));
+  }
+  return sortedSessionsByVersion.get(sessionsById);
 }
 
-function getSortedSessions(sessions) {
-  if (!sortedSessionsByList.has(sessions)) {
-    sortedSessionsByList.set(sessions, [...sessions].sort(compareNewestFirst));
-  }
-  return sortedSessionsByList.get(sessions);
+/**
+ * Returns every logged session, newest first. Unlike `useRecords`, it delivers a change in a
+ * transition, so that redrawing charts and history does not delay the confirmation of a save.
+ */
+export function useLoggedSessions() {
+  const { state } = useSync().store;
+  const [sessionsById, setSessionsById] = useState(state.getState().records.loggedSessions);
+  useEffect(() => {
+    const update = ({ records }) => startTransition(() => setSessionsById(records.loggedSessions));
+    // The store may have changed between the first render and this effect.
+    update(state.getState());
+    return state.subscribe((current, previous) => {
+      if (current.records.loggedSessions !== previous.records.loggedSessions) {
+        update(current);
+      }
+    });
+  }, [state]);
+  return getSortedSessions(sessionsById);
 }

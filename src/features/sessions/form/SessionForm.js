@@ -38,6 +38,11 @@ function getSectionName(path) {
   return path === 'minutes' ? 'date' : path.split('.').slice(0, 2).join('.');
 }
 
+/** Holds the pending state, which would otherwise render the whole form twice on each save. */
+function SaveButton({ label, onSave }) {
+  return <Button label={label} onPress={useToastAction(onSave).run} />;
+}
+
 /** The screen that edits session `values`. `onSave` receives their validated, stored form. */
 export function SessionForm({ header, values, maxDate, saveLabel, updateValues, onScore, onSave }) {
   const { t } = useTranslation();
@@ -53,7 +58,7 @@ export function SessionForm({ header, values, maxDate, saveLabel, updateValues, 
   const createSetter = (name) => (value) =>
     updateValues((current) => ({ ...current, [name]: value }));
 
-  const save = useToastAction(async () => {
+  async function submitForm() {
     const fields = validate();
     if (fields) {
       await onSave(fields);
@@ -62,7 +67,7 @@ export function SessionForm({ header, values, maxDate, saveLabel, updateValues, 
     playHaptic('error');
     const [firstInvalidPath] = Object.keys(validateFields(schema, input).issues);
     scrollToSection(getSectionName(firstInvalidPath));
-  });
+  }
 
   function openPicker() {
     Keyboard.dismiss();
@@ -80,7 +85,7 @@ export function SessionForm({ header, values, maxDate, saveLabel, updateValues, 
   const footer = (
     <>
       {hasErrors && <FieldError message={t('common.checkFields')} />}
-      <Button label={saveLabel} onPress={save.run} />
+      <SaveButton label={saveLabel} onSave={submitForm} />
     </>
   );
   return (

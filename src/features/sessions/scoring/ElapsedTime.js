@@ -1,4 +1,3 @@
-import { getDraftElapsedMs } from '@baulkline/domain';
 import { useEffect, useState } from 'react';
 
 import { Text } from '../../../components/Text.js';
@@ -8,7 +7,7 @@ const SECOND_MS = 1000;
 const TABULAR_FIGURES = { fontVariant: ['tabular-nums'] };
 
 /** Its own component, so that a tick renders nothing else. */
-export function ElapsedTime({ draft }) {
+export function ElapsedTime({ startMs }) {
   const { formatClock } = useFormat();
   const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
@@ -17,7 +16,7 @@ export function ElapsedTime({ draft }) {
   }, []);
   return (
     <Text variant="caption" color="textSecondary" style={TABULAR_FIGURES}>
-      {formatClock(Math.floor(getDraftElapsedMs(draft, nowMs) / SECOND_MS))}
+      {formatClock(Math.floor(Math.max(0, nowMs - startMs) / SECOND_MS))}
     </Text>
   );
 }

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +12,14 @@ import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens.js';
 
-export function ScoringActions({ canUndo, canAddDrill, isLastDrill, onUndo, onAddDrill, onNext }) {
+export const ScoringActions = memo(function ScoringActions({
+  canUndo,
+  canAddDrill,
+  isLastDrill,
+  onUndo,
+  onAddDrill,
+  onNext,
+}) {
   const { t } = useTranslation();
   const nextLabel = isLastDrill ? t('sessions.scoring.review') : t('sessions.scoring.next');
   return (
@@ -34,7 +42,7 @@ export function ScoringActions({ canUndo, canAddDrill, isLastDrill, onUndo, onAd
       </Touchable>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { marginBottom: -spacing.xs },

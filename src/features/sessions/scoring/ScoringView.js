@@ -1,6 +1,7 @@
 import {
   canRecordShot,
   finishScoring,
+  hasRecordedShots,
   MAX_DRILL_ATTEMPTS,
   MAX_SESSION_DRILLS,
   parseResultCounts,
@@ -19,6 +20,7 @@ import { playHaptic } from '../../../services/haptics.js';
 import { DrillPicker } from '../picker/DrillPicker.js';
 import { useGetResultDrill } from '../useGetResultDrill.js';
 
+import { ResultMenu } from './ResultMenu.js';
 import { Scoreboard } from './Scoreboard.js';
 import { ScoringActions } from './ScoringActions.js';
 import { ScoringHeader } from './ScoringHeader.js';
@@ -35,16 +37,24 @@ export function ScoringView({ draft, updateDraft, updateValues, selectResult }) 
   const getResultDrill = useGetResultDrill();
   const scrollRef = useRef(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { scoringIndex, values } = draft;
   const result = values.results[scoringIndex];
   const counts = parseResultCounts(result);
   const isLastDrill = scoringIndex === values.results.length - 1;
-  const showForm = () => updateDraft(finishScoring);
 
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
   }, [scoringIndex]);
 
+  // The handlers are stable, so that a tap renders the scoreboard and none of the controls.
+  const openPicker = useCallback(() => setIsPickerOpen(true), []);
+  const openMenu = useCallback(() => setIsMenuOpen(true), []);
+  const showForm = useCallback(() => updateDraft(finishScoring), [updateDraft]);
+  const showNextDrill = useCallback(
+    () => selectResult(scoringIndex + 1),
+    [scoringIndex, selectResult],
+  );
   const scoreShot = useCallback(
     (isSuccess) => {
       playHaptic(isSuccess ? 'light' : 'heavy');
@@ -54,12 +64,21 @@ export function ScoringView({ draft, updateDraft, updateValues, selectResult }) 
     },
     [scoringIndex, updateValues],
   );
-
-  function undoShot() {
+  const undoShot = useCallback(() => {
     playHaptic('selection');
     updateValues((current) => updateFormResult(current, scoringIndex, undoLastShot));
-  }
+  }, [scoringIndex, updateValues]);
 
+  const header = (
+    <ScoringHeader
+      drillNumber={scoringIndex + 1}
+      drillCount={values.results.length}
+      timerStartMs={draft.lastActivityMs - draft.elapsedMs}
+      hasShots={hasRecordedShots(draft)}
+      onOpenMenu={openMenu}
+      onFinish={showForm}
+    />
+  );
   const notice = counts
     ? { message: t('sessions.scoring.attemptLimit', { count: MAX_DRILL_ATTEMPTS }) }
     : {
@@ -75,21 +94,25 @@ export function ScoringView({ draft, updateDraft, updateValues, selectResult }) 
         canAddDrill={values.results.length < MAX_SESSION_DRILLS}
         isLastDrill={isLastDrill}
         onUndo={undoShot}
-        onAddDrill={() => setIsPickerOpen(true)}
-        onNext={isLastDrill ? showForm : () => selectResult(scoringIndex + 1)}
+        onAddDrill={openPicker}
+        onNext={isLastDrill ? showForm : showNextDrill}
       />
     </>
   );
 
   return (
     <>
-      <Screen
-        header={<ScoringHeader draft={draft} onSelectResult={selectResult} onFinish={showForm} />}
-        footer={footer}
-        scrollRef={scrollRef}
-      >
+      <Screen header={header} footer={footer} scrollRef={scrollRef}>
         <ScoringInstructions drill={getResultDrill(result)} />
       </Screen>
+      {isMenuOpen && (
+        <ResultMenu
+          results={values.results}
+          selectedIndex={scoringIndex}
+          onSelect={selectResult}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
       {isPickerOpen && (
         <DrillPicker
           results={values.results}

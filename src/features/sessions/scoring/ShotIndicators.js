@@ -1,15 +1,15 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '../../../theme/tokens.js';
 
 const MAX_VISIBLE_COUNT = 20;
 
-function getOutcomeStyle(isSuccess) {
-  if (isSuccess === undefined) {
-    return styles.remaining;
-  }
-  return isSuccess ? styles.success : styles.miss;
-}
+/** `isSuccess` is undefined for an attempt that is still to come. */
+const Dot = memo(function Dot({ isSuccess }) {
+  const playedStyle = isSuccess ? styles.success : styles.miss;
+  return <View style={[styles.dot, isSuccess === undefined ? styles.remaining : playedStyle]} />;
+});
 
 /** The latest `outcomes` as filled (success) and hollow (miss) dots, then the attempts to come. */
 export function ShotIndicators({ outcomes, targetAttempts }) {
@@ -18,7 +18,7 @@ export function ShotIndicators({ outcomes, targetAttempts }) {
   return (
     <View aria-hidden style={styles.row}>
       {Array.from({ length: dotCount }, (_, index) => (
-        <View key={index} style={[styles.dot, getOutcomeStyle(visibleOutcomes[index])]} />
+        <Dot key={index} isSuccess={visibleOutcomes[index]} />
       ))}
     </View>
   );
