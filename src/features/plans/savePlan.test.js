@@ -61,8 +61,8 @@ test('one refused session leaves everything unchanged', async () => {
   const client = await openClient(account);
   const firstDraft = createDraft();
   await saveDraft(client, firstDraft);
-  const invalidDraft = createLargestPlanDraft();
-  invalidDraft.sessions[29].minutes = 181;
+  const invalidDraft = createDraft({ lengthDays: 3 });
+  invalidDraft.sessions[1].minutes = 181;
 
   await expect(saveDraft(client, invalidDraft)).rejects.toMatchObject({
     code: 'permission-denied',
