@@ -1,13 +1,7 @@
 import { calculateSuccessRate } from './calculateSuccessRate.js';
-import { compareDrillRates } from './drillProgress.js';
 import { listDailyPoints } from './listDailyPoints.js';
 import { calculateChange, filterByPeriod, getPeriod, getPreviousPeriod } from './periods.js';
-import {
-  averageField,
-  findHighestBreak,
-  listResults,
-  summarizeSessions,
-} from './summarizeSessions.js';
+import { averageField, findHighestBreak, listResults } from './summarizeSessions.js';
 
 /**
  * Returns the figures of the `dayCount` days that end `today`. Each trend is
@@ -30,6 +24,7 @@ export function buildProgressReport({ sessions, checkIns, today, dayCount }) {
   return {
     period,
     sessions: periodSessions,
+    previousSessions,
     successRate: buildTrend((list) => calculateSuccessRate(listResults(list))),
     highestBreak: buildTrend(findHighestBreak),
     confidence: buildTrend((list) => averageField(list, 'confidence')),
@@ -37,7 +32,5 @@ export function buildProgressReport({ sessions, checkIns, today, dayCount }) {
       averageField(list, 'score'),
     ),
     allTimeHighestBreak: findHighestBreak(sessions),
-    successRateByCategory: summarizeSessions(periodSessions).successRateByCategory,
-    drills: compareDrillRates(periodSessions, previousSessions),
   };
 }

@@ -17,15 +17,14 @@ import { RateSummary } from './RateSummary.js';
 
 const COLLAPSED_DRILL_COUNT = 3;
 
-export function DrillsCard({ report: { drills, period } }) {
+export function DrillsCard({ drills, dayCount }) {
   const { t } = useTranslation();
   const { formatDecimal } = useFormat();
   const navigation = useNavigation();
   const getDrill = useGetDrill();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleDrills = isExpanded ? drills : drills.slice(0, COLLAPSED_DRILL_COUNT);
-  const openDrill = (drillId) =>
-    navigation.navigate('DrillProgress', { drillId, dayCount: period.dayCount });
+  const openDrill = (drillId) => navigation.navigate('DrillProgress', { drillId, dayCount });
   return (
     <Card isList>
       <Column gap="xs" style={{ paddingVertical: spacing.sm }}>

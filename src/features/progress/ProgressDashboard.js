@@ -1,3 +1,4 @@
+import { compareDrillRates, summarizeSessions } from '@baulkline/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,14 +55,16 @@ const Overview = memo(function Overview({ report }) {
 
 const Details = memo(function Details({ report }) {
   const hasSessions = report.sessions.length > 0;
-  const hasDrills = report.drills.length > 0;
+  const { successRateByCategory } = summarizeSessions(report.sessions);
+  const drills = compareDrillRates(report.sessions, report.previousSessions);
+  const hasDrills = drills.length > 0;
   return (
     <>
-      {hasDrills && <SkillsCard successRateByCategory={report.successRateByCategory} />}
+      {hasDrills && <SkillsCard successRateByCategory={successRateByCategory} />}
       {hasSessions && <HighestBreakCard report={report} />}
       {(hasSessions || report.checkInPoints.length > 0) && <ConfidenceCard report={report} />}
       <WeeklyPracticeCard />
-      {hasDrills && <DrillsCard report={report} />}
+      {hasDrills && <DrillsCard drills={drills} dayCount={report.period.dayCount} />}
       <RecentSessions sessions={report.sessions} />
     </>
   );

@@ -30,5 +30,5 @@ export function StatTiles({ stats }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '29%', gap: 0, padding: spacing.md },
+  tile: { flexGrow: 1, minWidth: '27%', gap: 0, padding: spacing.md },
 });

@@ -1,6 +1,6 @@
 import { countWeekStreak, listWeeklyMinutes } from '@baulkline/domain';
 import Flame from 'lucide-react-native/icons/flame';
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
@@ -78,12 +78,12 @@ export const WeeklyPracticeCard = memo(function WeeklyPracticeCard() {
   const { t } = useTranslation();
   const { formatMinutes } = useFormat();
   const today = useToday();
-  const sessions = useLoggedSessions();
+  const sessions = useDeferredValue(useLoggedSessions());
   const budgetMinutes = useProfile().weeklyHours * 60;
-  const weeks = listWeeklyMinutes(sessions, today, WEEK_COUNT);
+  const weeks = useMemo(() => listWeeklyMinutes(sessions, today, WEEK_COUNT), [sessions, today]);
   const timeText = formatMinutes(weeks.at(-1).minutes);
   const budgetText = t('progress.ofWeeklyBudget', { budget: formatMinutes(budgetMinutes) });
-  const streakWeekCount = countWeekStreak(sessions, today);
+  const streakWeekCount = useMemo(() => countWeekStreak(sessions, today), [sessions, today]);
   return (
     <Card>
       <Column gap="none">

@@ -1,5 +1,5 @@
 import { buildProgressReport } from '@baulkline/domain';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useToday } from '../../hooks/useToday.js';
 import { useRecords } from '../../sync/useRecords.js';
@@ -7,8 +7,9 @@ import { useLoggedSessions } from '../sessions/useLoggedSessions.js';
 
 export function useProgressReport(dayCount) {
   const today = useToday();
-  const sessions = useLoggedSessions();
-  const checkIns = useRecords('checkIns');
+  // The tab stays mounted behind other screens, where a save must not wait for its charts.
+  const sessions = useDeferredValue(useLoggedSessions());
+  const checkIns = useDeferredValue(useRecords('checkIns'));
   return useMemo(
     () => buildProgressReport({ sessions, checkIns, today, dayCount }),
     [sessions, checkIns, today, dayCount],
