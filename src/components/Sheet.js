@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsMotionReduced } from '../hooks/useIsMotionReduced.js';
 import { colors, radii, spacing } from '../theme/tokens.js';
 
 import { Text } from './Text.js';
+import { WindowModal } from './WindowModal.js';
 
 /**
  * A bottom sheet, shown while mounted. It covers toasts, and iOS cannot present it while another
@@ -15,14 +15,7 @@ export function Sheet({ title, footer, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={useIsMotionReduced() ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <WindowModal label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
           role="button"
@@ -40,7 +33,7 @@ export function Sheet({ title, footer, onClose, children }) {
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </WindowModal>
   );
 }
 

@@ -1,8 +1,9 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { useServices } from './ServicesContext.js';
 import { useOnForeground } from '../hooks/useOnForeground.js';
+
+import { useServices } from './ServicesContext.js';
 
 // NetInfo can be wrong, so a query is always attempted, and a failure is shown with Retry.
 // Data stays cached until sign-out, so that it can still be read when the signal drops.

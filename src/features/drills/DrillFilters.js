@@ -1,15 +1,12 @@
 import { CATEGORIES, LEVELS } from '@baulkline/domain';
-import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup } from '../../components/Chip.js';
 import { useDialog } from '../../components/DialogProvider.js';
-import { Field } from '../../components/Field.js';
-import { IconButton } from '../../components/IconButton.js';
 import { Column } from '../../components/Layout.js';
+import { SearchField } from '../../components/SearchField.js';
 import { spacing } from '../../theme/tokens.js';
 
 const ANY_LEVEL = 'any';
@@ -44,31 +41,16 @@ function LevelChip({ level, onChange }) {
 /** `filters` is `{ query, category, level }`, and `onChange` receives the changed ones. */
 export function DrillFilters({ filters, hasLevelFilter, onChange }) {
   const { t } = useTranslation();
-  const clearButton = filters.query !== '' && (
-    <IconButton
-      icon={X}
-      color="textSecondary"
-      label={t('drills.clearSearch')}
-      onPress={() => onChange({ query: '' })}
-    />
-  );
   const categoryOptions = [
     { value: null, label: t('drills.allCategories') },
     ...CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) })),
   ];
   return (
     <Column gap="sm" style={styles.container}>
-      <Field
+      <SearchField
         label={t('drills.search')}
-        placeholder={t('drills.search')}
-        isLabelHidden
-        icon={Search}
-        trailing={clearButton}
         value={filters.query}
         onChangeText={(query) => onChange({ query })}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
         style={styles.inset}
       />
       <ScrollView

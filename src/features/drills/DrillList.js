@@ -1,15 +1,14 @@
 import { CATEGORIES, filterDrills } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { listContentStyle, renderRefreshControl } from '../../components/Screen.js';
-import { SectionTitle } from '../../components/SectionTitle.js';
+import { SectionedList } from '../../components/SectionedList.js';
+import { useNextFrameValue } from '../../hooks/useNextFrameValue.js';
 import { spacing } from '../../theme/tokens.js';
 
 import { summarizeDrill } from './describeDrill.js';
@@ -18,17 +17,6 @@ import { DrillRow } from './DrillRow.js';
 import { useCategoryNames } from './useCategoryNames.js';
 
 const NO_FILTERS = { query: '', category: null, level: null };
-// Filtering replaces the rows, so there is no visible row to keep in position.
-const FREE_SCROLL_POSITION = { disabled: true };
-
-/** Returns `{ id, title }` for each category that has drills, followed by those drills. */
-function listItems(drills, categoryNames) {
-  return CATEGORIES.flatMap((category) => {
-    const categoryDrills = drills.filter((drill) => drill.category === category);
-    const header = { id: `category/${category}`, title: categoryNames[category] };
-    return categoryDrills.length === 0 ? [] : [header, ...categoryDrills];
-  });
-}
 
 const DrillCard = memo(function DrillCard({ drill, Action }) {
   const { t } = useTranslation();
@@ -53,24 +41,17 @@ const MatchingDrills = memo(function MatchingDrills({ drills, filters, Action, r
   const { t } = useTranslation();
   const listRef = useRef(null);
   const categoryNames = useCategoryNames();
-  const items = listItems(filterDrills(drills, filters, categoryNames), categoryNames);
+  const matches = filterDrills(drills, filters, categoryNames);
+  const sections = CATEGORIES.map((category) => ({
+    title: categoryNames[category],
+    items: matches.filter((drill) => drill.category === category),
+    renderItem: (drill) => <DrillCard drill={drill} Action={Action} />,
+  }));
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [filters]);
 
-  const renderItem = useCallback(
-    ({ item }) => (
-      <View style={styles.item}>
-        {item.title ? (
-          <SectionTitle title={item.title} />
-        ) : (
-          <DrillCard drill={item} Action={Action} />
-        )}
-      </View>
-    ),
-    [Action],
-  );
   const noMatches = (
     <EmptyState
       icon={SearchX}
@@ -79,27 +60,13 @@ const MatchingDrills = memo(function MatchingDrills({ drills, filters, Action, r
       action={{ label: t('drills.clearFilters'), variant: 'secondary', onPress: onClear }}
     />
   );
-  return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={(item) => item.id}
-      getItemType={(item) => (item.title ? 'header' : 'drill')}
-      renderItem={renderItem}
-      ListEmptyComponent={noMatches}
-      maintainVisibleContentPosition={FREE_SCROLL_POSITION}
-      refreshControl={refresh && renderRefreshControl(refresh)}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={listContentStyle}
-    />
-  );
+  return <SectionedList ref={listRef} sections={sections} empty={noMatches} refresh={refresh} />;
 });
 
 /** Searchable `drills` by category. `Action` is a component, shown beside each `drill`. */
 export function DrillList({ drills, hasLevelFilter, Action, refresh }) {
   const [filters, setFilters] = useState(NO_FILTERS);
-  const deferredFilters = useDeferredValue(filters);
+  const deferredFilters = useNextFrameValue(filters);
   const clearFilters = useCallback(() => setFilters(NO_FILTERS), []);
   return (
     <>
@@ -120,7 +87,6 @@ export function DrillList({ drills, hasLevelFilter, Action, refresh }) {
 }
 
 const styles = StyleSheet.create({
-  item: { paddingBottom: spacing.sm },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

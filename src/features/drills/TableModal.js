@@ -1,10 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
-import { useIsMotionReduced } from '../../hooks/useIsMotionReduced.js';
+import { WindowModal } from '../../components/WindowModal.js';
 
 /**
  * A full screen for an upright table, shown while mounted. It is a modal and not a route, so that
@@ -22,17 +21,10 @@ export function TableModal({ title, headerTrailing, footer, onClose, children })
     />
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={useIsMotionReduced() ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <WindowModal label={title} onClose={onClose}>
       <Screen header={header} footer={footer} isScrollable={false}>
         {children}
       </Screen>
-    </Modal>
+    </WindowModal>
   );
 }

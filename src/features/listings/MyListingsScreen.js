@@ -8,7 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner, OfflineBanner } from '../../components/Banner.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';
-import { renderRefreshControl, Screen } from '../../components/Screen.js';
+import { Screen } from '../../components/Screen.js';
+import { SectionedList } from '../../components/SectionedList.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
@@ -20,7 +21,6 @@ import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 import { ButtonPair } from './ButtonPair.js';
 import { ListingCard } from './ListingCard.js';
 import { PublishAllButton } from './PublishAllButton.js';
-import { SectionedList } from './SectionedList.js';
 import { useListings } from './useListings.js';
 
 const EMPTY_ICONS = { draft: FilePen, published: Trophy, withdrawn: EyeOff };
@@ -112,8 +112,8 @@ export function MyListingsScreen({ navigation, route }) {
           renderItem: (listing) => <ListingCard listing={listing} />,
         }))}
         header={header}
-        ListEmptyComponent={<EmptyList query={query} status={status} />}
-        refreshControl={renderRefreshControl(refresh)}
+        empty={<EmptyList query={query} status={status} />}
+        refresh={refresh}
       />
     </Screen>
   );

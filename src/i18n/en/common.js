@@ -18,6 +18,7 @@ export const common = {
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
   chooseDate: 'Choose a date',
+  clearSearch: 'Clear the search',
   clearDate: 'Clear the date',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',

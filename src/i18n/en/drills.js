@@ -6,7 +6,6 @@ export const drills = {
   emptyMessage: 'Save drills from the catalogue, or set up one of your own.',
   browseCatalog: 'Browse the catalogue',
   search: 'Search drills',
-  clearSearch: 'Clear the search',
   allCategories: 'All',
   level: 'Level',
   anyLevel: 'Any level',

@@ -18,6 +18,7 @@ export const common = {
   yesterday: 'Wczoraj',
   tomorrow: 'Jutro',
   chooseDate: 'Wybierz datę',
+  clearSearch: 'Wyczyść wyszukiwanie',
   clearDate: 'Wyczyść datę',
   previousMonth: 'Poprzedni miesiąc',
   nextMonth: 'Następny miesiąc',

@@ -6,7 +6,6 @@ export const drills = {
   emptyMessage: 'Zapisz ćwiczenia z katalogu albo ułóż własne.',
   browseCatalog: 'Przeglądaj katalog',
   search: 'Szukaj ćwiczeń',
-  clearSearch: 'Wyczyść wyszukiwanie',
   allCategories: 'Wszystkie',
   level: 'Poziom',
   anyLevel: 'Każdy poziom',

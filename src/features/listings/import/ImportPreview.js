@@ -5,9 +5,9 @@ import { Button } from '../../../components/Button.js';
 import { FieldError } from '../../../components/FieldError.js';
 import { Screen } from '../../../components/Screen.js';
 import { ScreenHeader } from '../../../components/ScreenHeader.js';
+import { SectionedList } from '../../../components/SectionedList.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useFailureMessage } from '../../../i18n/useFailureMessage.js';
-import { SectionedList } from '../SectionedList.js';
 
 import { DraftPreviewCard } from './DraftPreviewCard.js';
 import { RowErrorCard } from './RowErrorCard.js';
@@ -24,6 +24,7 @@ function listSections(t, { errors, newDrafts, listedDrafts }) {
   const renderDraft = (draft) => <DraftPreviewCard draft={draft} />;
   const createSection = (name, items, renderItem) => ({
     title: t(`listings.import.${name}`, { total: items.length }),
+    type: name,
     items,
     renderItem,
   });
