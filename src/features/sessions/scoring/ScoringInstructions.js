@@ -8,20 +8,20 @@ import { Column, Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { DrillDiagram } from '../../drills/DrillDiagram.js';
 
-// On a short phone this shrinks the diagram, so that the success rule shows without scrolling.
-const DIAGRAM_WIDTH_PER_WINDOW_HEIGHT = 0.42;
+// In a shorter window the title and diagram shrink, so that the success rule shows as well.
+const FULL_SIZE_MIN_HEIGHT = 660;
 
 export const ScoringInstructions = memo(function ScoringInstructions({ drill }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isCompact = useWindowDimensions().height < FULL_SIZE_MIN_HEIGHT;
   const { name, layout, description, success } = drill;
   return (
     <Column gap="sm">
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" style={isCompact && styles.compactTitle}>
         {name}
       </Text>
       {layout && (
-        <View style={[styles.diagram, { maxWidth: height * DIAGRAM_WIDTH_PER_WINDOW_HEIGHT }]}>
+        <View style={isCompact && styles.compactDiagram}>
           <DrillDiagram drill={drill} />
         </View>
       )}
@@ -41,4 +41,7 @@ export const ScoringInstructions = memo(function ScoringInstructions({ drill }) 
   );
 });
 
-const styles = StyleSheet.create({ diagram: { width: '100%', alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  compactTitle: { fontSize: 20, lineHeight: 24 },
+  compactDiagram: { width: '80%', alignSelf: 'center' },
+});

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../../theme/tokens.js';
 
 const MAX_VISIBLE_COUNT = 20;
+// In a longer set this many dots stay unfilled, so that the row is full only at the target.
+const MIN_REMAINING_COUNT = 3;
 
 /** `isSuccess` is undefined for an attempt that is still to come. */
 const Dot = memo(function Dot({ isSuccess }) {
@@ -13,8 +15,11 @@ const Dot = memo(function Dot({ isSuccess }) {
 
 /** The latest `outcomes` as filled (success) and hollow (miss) dots, then the attempts to come. */
 export function ShotIndicators({ outcomes, targetAttempts }) {
-  const visibleOutcomes = outcomes.slice(-MAX_VISIBLE_COUNT);
-  const dotCount = Math.min(MAX_VISIBLE_COUNT, Math.max(targetAttempts, outcomes.length));
+  const remainingCount = Math.max(0, targetAttempts - outcomes.length);
+  const visibleOutcomes = outcomes.slice(
+    Math.min(remainingCount, MIN_REMAINING_COUNT) - MAX_VISIBLE_COUNT,
+  );
+  const dotCount = Math.min(MAX_VISIBLE_COUNT, outcomes.length + remainingCount);
   return (
     <View aria-hidden style={styles.row}>
       {Array.from({ length: dotCount }, (_, index) => (
