@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { openTab, press, typeInto } from './userActions.js';
 
@@ -24,11 +24,4 @@ export async function openTournament({ name, venue }) {
 export async function openSavedList() {
   await openTab('Tournaments');
   await press('Saved', 'radio');
-}
-
-export async function setSwitch(label, isOn) {
-  const control = await screen.findByLabelText(label);
-  await act(async () => {
-    fireEvent(control, 'valueChange', isOn);
-  });
 }

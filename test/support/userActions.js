@@ -29,6 +29,11 @@ export async function slideTo(label, value) {
   await sendEvent(slider, 'valueChange', value);
 }
 
+// The test library finds a native Switch by role only on iOS.
+export async function setSwitch(label, isOn) {
+  await sendEvent(await screen.findByLabelText(label), 'valueChange', isOn);
+}
+
 /** Sends the app to the "background" or makes it "active". */
 export async function setAppState(appState) {
   const { calls, results } = AppState.addEventListener.mock;

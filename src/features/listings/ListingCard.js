@@ -7,9 +7,9 @@ import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Touchable } from '../../components/Touchable.js';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens.js';
+import { TournamentSummary } from '../tournaments/TournamentSummary.js';
 import { useFormatDates } from '../tournaments/useFormatDates.js';
 
-import { ListingSummary } from './ListingSummary.js';
 import { useListingMenu } from './useListingMenu.js';
 
 function ListingMenuButton({ listing }) {
@@ -34,14 +34,14 @@ function ListingMenuButton({ listing }) {
 export function ListingCard({ listing }) {
   const navigation = useNavigation();
   const { formatDateRange } = useFormatDates();
-  const lines = [`${listing.city} · ${formatDateRange(listing, 'short')}`];
+  const details = `${listing.city} · ${formatDateRange(listing, 'short')}`;
   return (
     <Card style={styles.card}>
       <Touchable
         style={styles.summary}
         onPress={() => navigation.navigate('ListingForm', { listing })}
       >
-        <ListingSummary listing={listing} lines={lines} />
+        <TournamentSummary tournament={listing} details={details} />
       </Touchable>
       {/* FlashList recycles the card, and a pending write belongs to one listing. */}
       <ListingMenuButton key={listing.id} listing={listing} />

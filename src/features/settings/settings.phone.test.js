@@ -4,8 +4,7 @@ import { listEmailLinks, readDocument } from '../../../dev/emulatorAdmin.js';
 import { createSampleTraining } from '../../../dev/seed/createSampleTraining.js';
 import { createTestCredentials } from '../../../test/support/createTestAccount.js';
 import { renderHome } from '../../../test/support/renderApp.js';
-import { setSwitch } from '../../../test/support/tournamentActions.js';
-import { press, typeInto } from '../../../test/support/userActions.js';
+import { press, setSwitch, typeInto } from '../../../test/support/userActions.js';
 
 async function openSettings(accountOptions) {
   const app = await renderHome(accountOptions);

@@ -16,9 +16,8 @@ import {
   openSavedList,
   openTournament,
   pressText,
-  setSwitch,
 } from '../../../test/support/tournamentActions.js';
-import { press, setAppState } from '../../../test/support/userActions.js';
+import { press, setAppState, setSwitch } from '../../../test/support/userActions.js';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 

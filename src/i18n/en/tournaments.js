@@ -6,7 +6,6 @@ export const tournaments = {
   search: {
     label: 'Search tournaments',
     placeholder: 'Name, city or venue',
-    clear: 'Clear the search',
     inCity: 'In {{city}}',
     elsewhere: 'Elsewhere',
     upcoming: 'Coming up',

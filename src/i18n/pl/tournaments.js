@@ -6,7 +6,6 @@ export const tournaments = {
   search: {
     label: 'Szukaj turniejów',
     placeholder: 'Nazwa, miasto lub klub',
-    clear: 'Wyczyść wyszukiwanie',
     inCity: 'Na miejscu: {{city}}',
     elsewhere: 'W innych miastach',
     upcoming: 'Nadchodzące',

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card.js';
 import { spacing } from '../../../theme/tokens.js';
+import { TournamentSummary } from '../../tournaments/TournamentSummary.js';
 import { useFormatDates } from '../../tournaments/useFormatDates.js';
-import { ListingSummary } from '../ListingSummary.js';
 
 /** Every field that was read from a row, with the dates spelled out so that a mistake shows. */
 export function DraftPreviewCard({ draft }) {
@@ -18,7 +18,7 @@ export function DraftPreviewCard({ draft }) {
   ];
   return (
     <Card accessible style={{ padding: spacing.md }}>
-      <ListingSummary listing={draft} lines={lines} />
+      <TournamentSummary tournament={draft} details={lines.filter(Boolean).join('\n')} />
     </Card>
   );
 }

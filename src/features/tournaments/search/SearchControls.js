@@ -1,15 +1,23 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SearchField } from '../../../components/SearchField.js';
 
 import { FilterChips } from './FilterChips.js';
-import { SearchField } from './SearchField.js';
 import { useChangeFilters, useFilters } from './SearchFiltersProvider.js';
 
 export const SearchControls = memo(function SearchControls() {
+  const { t } = useTranslation();
   const { text, ...chipFilters } = useFilters();
   const changeFilters = useChangeFilters();
   return (
     <>
-      <SearchField value={text} onChange={(value) => changeFilters({ text: value })} />
+      <SearchField
+        label={t('tournaments.search.label')}
+        placeholder={t('tournaments.search.placeholder')}
+        value={text}
+        onChangeText={(value) => changeFilters({ text: value })}
+      />
       <FilterChips {...chipFilters} onChange={changeFilters} />
     </>
   );

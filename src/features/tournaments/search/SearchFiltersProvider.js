@@ -1,9 +1,8 @@
 import { getDefaultTournamentFilters } from '@baulkline/domain';
 import { createContext, useCallback, useContext, useMemo, useState } from 'react';
 
+import { useNextFrameValue } from '../../../hooks/useNextFrameValue.js';
 import { useProfile } from '../../../sync/useRecords.js';
-
-import { useNextFrameValue } from './useNextFrameValue.js';
 
 const FiltersContext = createContext(null);
 const AppliedFiltersContext = createContext(null);
