@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 
-import { useIsMotionReduced } from '../../../hooks/useIsMotionReduced.js';
+import { WindowModal } from '../../../components/WindowModal.js';
 
 import { DrillSearch } from './DrillSearch.js';
 import { NewDrillForm } from './NewDrillForm.js';
@@ -10,7 +9,6 @@ import { NewDrillForm } from './NewDrillForm.js';
 /** Covers the logger while a drill is chosen or created. `results` are the session's so far. */
 export function DrillPicker({ results, onSelect, onClose }) {
   const { t } = useTranslation();
-  const isMotionReduced = useIsMotionReduced();
   const [filters, setFilters] = useState({ query: '', category: null, level: null });
   const [isCreating, setIsCreating] = useState(false);
   const showSearch = () => setIsCreating(false);
@@ -21,13 +19,10 @@ export function DrillPicker({ results, onSelect, onClose }) {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('sessions.addDrill')}
-      animationType={isMotionReduced ? 'none' : 'slide'}
-      onRequestClose={isCreating ? showSearch : onClose}
+    <WindowModal
+      label={t('sessions.addDrill')}
+      animationType="slide"
+      onClose={isCreating ? showSearch : onClose}
     >
       {isCreating ? (
         <NewDrillForm
@@ -45,6 +40,6 @@ export function DrillPicker({ results, onSelect, onClose }) {
           onClose={onClose}
         />
       )}
-    </Modal>
+    </WindowModal>
   );
 }

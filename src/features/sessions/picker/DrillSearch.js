@@ -1,22 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ListRow } from '../../../components/ListRow.js';
-import { listContentStyle, Screen } from '../../../components/Screen.js';
+import { Screen } from '../../../components/Screen.js';
 import { ScreenHeader } from '../../../components/ScreenHeader.js';
-import { SectionTitle } from '../../../components/SectionTitle.js';
+import { SectionedList } from '../../../components/SectionedList.js';
 import { Text } from '../../../components/Text.js';
 import { spacing } from '../../../theme/tokens.js';
 import { DrillFilters } from '../../drills/DrillFilters.js';
 import { DrillRow } from '../../drills/DrillRow.js';
 
-import { usePickerItems } from './usePickerItems.js';
-
-// Results replace each other as the query changes, so no row should anchor the scroll position.
-const NO_SCROLL_ANCHOR = { disabled: true };
+import { usePickerSections } from './usePickerSections.js';
 
 export function DrillSearch({
   filters,
@@ -27,13 +23,10 @@ export function DrillSearch({
   onClose,
 }) {
   const { t } = useTranslation();
-  const items = usePickerItems(filters);
+  const sections = usePickerSections(filters);
   const name = filters.query.trim();
 
-  function renderItem({ item: { title, drill } }) {
-    if (!drill) {
-      return <SectionTitle title={title} />;
-    }
+  function renderItem(drill) {
     const isAdded = addedDrillIds.includes(drill.id);
     return (
       <DrillRow
@@ -61,16 +54,9 @@ export function DrillSearch({
   return (
     <Screen header={header} isScrollable={false}>
       <DrillFilters filters={filters} onChange={onChangeFilters} />
-      <FlashList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => item.id}
-        getItemType={(item) => (item.drill ? 'drill' : 'title')}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={listContentStyle}
-        ListHeaderComponent={
+      <SectionedList
+        sections={sections.map((section) => ({ ...section, renderItem }))}
+        header={
           <ListRow
             icon={Plus}
             label={createLabel}
@@ -79,7 +65,7 @@ export function DrillSearch({
             onPress={onCreate}
           />
         }
-        ListEmptyComponent={
+        empty={
           <Text color="textSecondary" isCentered style={styles.noMatches}>
             {t('sessions.picker.noMatches')}
           </Text>

@@ -5,11 +5,8 @@ import { useCategoryNames } from '../../drills/useCategoryNames.js';
 import { useCatalogDrills, useGetDrill, useLibraryDrills } from '../../drills/useDrills.js';
 import { useLoggedSessions } from '../useLoggedSessions.js';
 
-/**
- * Returns the picker's list items: `{ id, title }` for a section, then `{ id, drill }` for each of
- * its drills that match `filters`. A drill appears only in the first section that has it.
- */
-export function usePickerItems(filters) {
+/** Returns `{ title, items }` sections of the drills that match `filters`, each drill once. */
+export function usePickerSections(filters) {
   const { t } = useTranslation();
   const categoryNames = useCategoryNames();
   const getDrill = useGetDrill();
@@ -21,12 +18,11 @@ export function usePickerItems(filters) {
   ];
 
   const listedIds = new Set();
-  return sections.flatMap(({ title, drills }) => {
+  return sections.map(({ title, drills }) => {
     const matches = filterDrills(drills, filters, categoryNames).filter(
       ({ id }) => !listedIds.has(id),
     );
     matches.forEach(({ id }) => listedIds.add(id));
-    const items = matches.map((drill) => ({ id: drill.id, drill }));
-    return items.length > 0 ? [{ id: title, title }, ...items] : [];
+    return { title, items: matches };
   });
 }
