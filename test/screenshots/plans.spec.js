@@ -15,6 +15,10 @@ function createRecords(seed) {
   plan.targetDate = addCalendarDays(plan.startDate, plan.lengthDays - 1);
   Object.assign(records.plannedSessions[2], { status: 'skipped', loggedSessionId: null });
   Object.assign(records.plannedSessions[3], { status: 'pending', loggedSessionId: null });
+  const unplayedIds = [records.plannedSessions[2].id, records.plannedSessions[3].id];
+  records.loggedSessions
+    .filter(({ plannedSessionId }) => unplayedIds.includes(plannedSessionId))
+    .forEach((session) => Object.assign(session, { plannedSessionId: null }));
   records.loggedSessions
     .flatMap(({ results }) => results)
     .filter(({ drillId }) => drillId === 'half-ball-blue')

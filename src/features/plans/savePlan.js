@@ -3,17 +3,19 @@ import { getToday } from '@baulkline/domain';
 import { createFailure, getFailureReason } from '../../services/failures.js';
 
 import { createPlanRecords } from './createPlanRecords.js';
+import { getLoggedSessionLinks } from './loggedSessionLinks.js';
 import { selectPlans } from './selectPlans.js';
 
-const CHANGED_COLLECTIONS = ['profiles', 'plans', 'plannedSessions', 'drills'];
+const CHANGED_COLLECTIONS = ['profiles', 'plans', 'plannedSessions', 'loggedSessions', 'drills'];
 const CONFLICT_REASONS = ['active-plan-changed', 'refused'];
 
 function readActivePlan(store) {
-  const { profiles, plans, plannedSessions } = store.state.getState().records;
+  const { profiles, plans, plannedSessions, loggedSessions } = store.state.getState().records;
   const { activePlanId } = profiles[store.userId];
   const activePlan = selectPlans({
     plans: Object.values(plans),
     plannedSessions: Object.values(plannedSessions),
+    links: getLoggedSessionLinks(loggedSessions),
     activePlanId,
     today: getToday(),
   }).find(({ status }) => status === 'active');

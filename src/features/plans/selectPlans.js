@@ -1,13 +1,19 @@
 import { getPlanStatus, isPlanEditable } from '@baulkline/domain';
 
-/** Returns the plans, newest first, each with `status`, `isEditable` and its `sessions` by day. */
-export function selectPlans({ plans, plannedSessions, activePlanId, today }) {
+import { applyLoggedSessionLink } from './loggedSessionLinks.js';
+
+/**
+ * Returns the plans, newest first, each with `status`, `isEditable` and its `sessions` by day.
+ * `links` comes from `getLoggedSessionLinks`.
+ */
+export function selectPlans({ plans, plannedSessions, links, activePlanId, today }) {
   const sessionsByPlanId = new Map(plans.map(({ id }) => [id, []]));
   plannedSessions.forEach((session) => sessionsByPlanId.get(session.planId)?.push(session));
   return plans
     .map((plan) => {
       const sessions = sessionsByPlanId
         .get(plan.id)
+        .map((session) => applyLoggedSessionLink(session, links))
         .sort((first, second) => first.dayIndex - second.dayIndex);
       return {
         ...plan,

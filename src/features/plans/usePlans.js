@@ -1,17 +1,28 @@
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useToday } from '../../hooks/useToday.js';
+import { useSync } from '../../sync/SyncProvider.js';
 import { useProfile, useRecord, useRecords } from '../../sync/useRecords.js';
 
+import { getLoggedSessionLinks } from './loggedSessionLinks.js';
 import { selectPlans } from './selectPlans.js';
+
+/** The result keeps its identity when the history changes but no link does. */
+function useLoggedSessionLinks() {
+  const selectLinks = useShallow(({ records }) => getLoggedSessionLinks(records.loggedSessions));
+  return useStore(useSync().store.state, selectLinks);
+}
 
 function useSelectedPlans(plans) {
   const plannedSessions = useRecords('plannedSessions');
+  const links = useLoggedSessionLinks();
   const { activePlanId } = useProfile();
   const today = useToday();
   return useMemo(
-    () => selectPlans({ plans, plannedSessions, activePlanId, today }),
-    [activePlanId, plannedSessions, plans, today],
+    () => selectPlans({ plans, plannedSessions, links, activePlanId, today }),
+    [activePlanId, links, plannedSessions, plans, today],
   );
 }
 
