@@ -55,7 +55,6 @@ const styles = StyleSheet.create({
   glow: { boxShadow: accentGlow },
   content: {
     minHeight: 52,
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -49,6 +49,8 @@ const styles = StyleSheet.create({
   circle: {
     width: '94%',
     maxWidth: DIAMETER,
+    // Yoga applies aspectRatio before maxWidth, so the height needs its own limit.
+    maxHeight: DIAMETER,
     aspectRatio: 1,
     borderRadius: DIAMETER / 2,
     alignItems: 'center',

@@ -59,7 +59,11 @@ export function DialogProvider({ children }) {
         resolveRef.current = resolve;
       });
     }
-    return { confirm: openDialog, chooseAction: openDialog };
+    function dismiss() {
+      resolveRef.current?.(null);
+      setRequest(null);
+    }
+    return { confirm: openDialog, chooseAction: openDialog, dismiss };
   }, []);
 
   function answerDialog(answer) {
@@ -81,6 +85,7 @@ export function DialogProvider({ children }) {
  *   true when confirmed.
  * - `chooseAction({ title, actions: [{ value, label, subtitle, icon, isDestructive }] })` resolves
  *   to the chosen `value`, or null.
+ * - `dismiss()` cancels the open dialog.
  */
 export function useDialog() {
   return useContext(DialogContext);

@@ -31,7 +31,9 @@ export function SliderField({
         </Text>
       </Row>
       <Slider
-        aria-label={label}
+        // The native slider ignores aria-* props, and the browser ignores accessibilityValue.
+        accessibilityLabel={label}
+        accessibilityValue={{ min: minimum, max: maximum, now: value, text: valueText }}
         aria-valuemin={minimum}
         aria-valuemax={maximum}
         aria-valuenow={value}

@@ -9,7 +9,7 @@ const TRACK_COLORS = { false: colors.track, true: colors.accent };
 export function SwitchRow({ icon, title, subtitle, isOn, isDisabled, onChange }) {
   const control = (
     <Switch
-      aria-label={title}
+      accessibilityLabel={title}
       value={isOn}
       disabled={isDisabled}
       onValueChange={onChange}

@@ -6,16 +6,20 @@ import { useDialog } from './DialogProvider.js';
 
 /**
  * Asks before the back button or swipe leaves a screen with unsaved input.
- * `dialogOptions` replaces texts of the confirmation.
+ * `onBack` runs instead of the confirmation, and `dialogOptions` replaces its texts.
  * Returns `allowLeaving`, to call after saving and before navigating.
  */
-export function useDiscardGuard(hasUnsavedInput, dialogOptions) {
+export function useDiscardGuard(hasUnsavedInput, { onBack, ...dialogOptions } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dialog = useDialog();
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    if (onBack && !isLeavingAllowedRef.current) {
+      onBack();
+      return;
+    }
     const shouldLeave =
       isLeavingAllowedRef.current ||
       (await dialog.confirm({

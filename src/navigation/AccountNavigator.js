@@ -16,7 +16,7 @@ import { HomeTabs } from './HomeTabs.js';
 import { StackContainer } from './StackContainer.js';
 
 const ACCOUNT_ROUTES = {
-  Home: HomeTabs,
+  Home: () => HomeTabs,
   ...coachRoutes,
   ...planRoutes,
   ...sessionRoutes,
@@ -33,10 +33,10 @@ export function AccountNavigator() {
   const hasProfile = useProfile() !== null;
   // Until the first pull completes, a missing profile may only be missing from this phone.
   if (!isRestored) {
-    return <StackContainer key="restore" routes={{ Restore: RestoreScreen }} />;
+    return <StackContainer key="restore" routes={{ Restore: () => RestoreScreen }} />;
   }
   if (!hasProfile) {
-    return <StackContainer key="onboarding" routes={{ Onboarding: OnboardingScreen }} />;
+    return <StackContainer key="onboarding" routes={{ Onboarding: () => OnboardingScreen }} />;
   }
   return <StackContainer key="account" routes={ACCOUNT_ROUTES} />;
 }

@@ -17,11 +17,11 @@ import { TabBar } from './TabBar.js';
 const Tabs = createBottomTabNavigator();
 
 const TABS = {
-  Coach: { component: CoachScreen, icon: MessageCircle },
-  Plans: { component: PlansScreen, icon: CalendarDays },
-  Progress: { component: ProgressScreen, icon: ChartLine },
-  Tournaments: { component: TournamentsScreen, icon: Trophy },
-  Mindset: { component: MindsetScreen, icon: Wind },
+  Coach: { getComponent: () => CoachScreen, icon: MessageCircle },
+  Plans: { getComponent: () => PlansScreen, icon: CalendarDays },
+  Progress: { getComponent: () => ProgressScreen, icon: ChartLine },
+  Tournaments: { getComponent: () => TournamentsScreen, icon: Trophy },
+  Mindset: { getComponent: () => MindsetScreen, icon: Wind },
 };
 const SCREEN_OPTIONS = { headerShown: false };
 
@@ -34,8 +34,8 @@ export function HomeTabs() {
     <>
       <SavedTournamentEffects />
       <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-        {Object.entries(TABS).map(([name, { component }]) => (
-          <Tabs.Screen key={name} name={name} component={component} />
+        {Object.entries(TABS).map(([name, { getComponent }]) => (
+          <Tabs.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Tabs.Navigator>
     </>

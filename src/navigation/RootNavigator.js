@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+
+import { useDialog } from '../components/DialogProvider.js';
 import { ScreenBackground } from '../components/ScreenBackground.js';
 import { authRoutes } from '../features/auth/authRoutes.js';
 import { useAuthState } from '../features/auth/useAuthState.js';
@@ -10,6 +13,10 @@ import { StackContainer } from './StackContainer.js';
 
 export function RootNavigator() {
   const { isLoaded, account } = useAuthState();
+  const { dismiss } = useDialog();
+  // A dialog must not outlive the account that opened it, as it would when a sign-in expires.
+  useEffect(() => dismiss, [account?.userId, dismiss]);
+
   if (!isLoaded) {
     return <ScreenBackground />;
   }
@@ -17,7 +24,7 @@ export function RootNavigator() {
     return <StackContainer key="signed-out" routes={authRoutes} />;
   }
   if (!account.isEmailVerified) {
-    return <StackContainer key="unverified" routes={{ VerifyEmail: VerifyEmailScreen }} />;
+    return <StackContainer key="unverified" routes={{ VerifyEmail: () => VerifyEmailScreen }} />;
   }
   return (
     <SyncProvider key={account.userId} userId={account.userId} fallback={<ScreenBackground />}>

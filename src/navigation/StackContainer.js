@@ -17,15 +17,19 @@ const THEME = {
   },
 };
 const DOCUMENT_TITLE = { formatter: () => 'Baulkline' };
-const SCREEN_OPTIONS = { headerShown: false };
+// iOS 26 swipes back from anywhere by default, which takes over a drag on a chart or a slider.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-/** A stack of `routes` (screen components by route name) that starts at the first one. */
+/**
+ * A stack that starts at the first of `routes`. Each route is a function that returns its screen,
+ * so that inline requires evaluate a screen's modules when it first opens.
+ */
 export function StackContainer({ routes }) {
   return (
     <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {Object.entries(routes).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(routes).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

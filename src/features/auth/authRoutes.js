@@ -6,9 +6,9 @@ import { SignInScreen } from './SignInScreen.js';
 import { SignUpScreen } from './SignUpScreen.js';
 
 export const authRoutes = {
-  SignIn: SignInScreen,
-  SignUp: SignUpScreen,
-  SignInCode: SignInCodeScreen,
-  ForgotPassword: ForgotPasswordScreen,
-  Privacy: PrivacyScreen,
+  SignIn: () => SignInScreen,
+  SignUp: () => SignUpScreen,
+  SignInCode: () => SignInCodeScreen,
+  ForgotPassword: () => ForgotPasswordScreen,
+  Privacy: () => PrivacyScreen,
 };

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner.js';
-import { colors, spacing } from '../../theme/tokens.js';
+import { Spinner } from '../../components/Spinner.js';
+import { spacing } from '../../theme/tokens.js';
 
 /** Does nothing during a fetch or after a failure, where PagingStatus offers the retry. */
 export function loadNextPage(query) {
@@ -22,7 +23,7 @@ export function PagingStatus({ query, failureMessage }) {
   return (
     <View style={{ paddingVertical: spacing.md }}>
       {isLoading ? (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+        <Spinner />
       ) : (
         <Banner message={failureMessage} action={{ label: t('common.retry'), onPress: retry }} />
       )}

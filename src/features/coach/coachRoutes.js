@@ -2,6 +2,6 @@ import { ConversationListScreen } from './ConversationListScreen.js';
 import { ConversationScreen } from './ConversationScreen.js';
 
 export const coachRoutes = {
-  Conversation: ConversationScreen,
-  ConversationList: ConversationListScreen,
+  Conversation: () => ConversationScreen,
+  ConversationList: () => ConversationListScreen,
 };

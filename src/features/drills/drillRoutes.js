@@ -4,8 +4,8 @@ import { DrillFormScreen } from './DrillFormScreen.js';
 import { DrillLibraryScreen } from './DrillLibraryScreen.js';
 
 export const drillRoutes = {
-  DrillLibrary: DrillLibraryScreen,
-  DrillCatalog: DrillCatalogScreen,
-  DrillDetail: DrillDetailScreen,
-  DrillForm: DrillFormScreen,
+  DrillLibrary: () => DrillLibraryScreen,
+  DrillCatalog: () => DrillCatalogScreen,
+  DrillDetail: () => DrillDetailScreen,
+  DrillForm: () => DrillFormScreen,
 };

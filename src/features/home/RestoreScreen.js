@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { Button } from '../../components/Button.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { Column } from '../../components/Layout.js';
 import { Logo } from '../../components/Logo.js';
 import { Screen } from '../../components/Screen.js';
+import { Spinner } from '../../components/Spinner.js';
 import { Text } from '../../components/Text.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useSyncStatus } from '../../sync/useSyncStatus.js';
-import { colors } from '../../theme/tokens.js';
 import { useSignOut } from '../auth/useSignOut.js';
 
 /** Shown once for each account on a phone, while its history downloads. */
@@ -35,8 +34,8 @@ export function RestoreScreen() {
     <Screen>
       <Column gap="xl" justify="center" isFlexible>
         <Logo />
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
-        <Text aria-live="polite" color="textSecondary" isCentered>
+        <Spinner />
+        <Text accessibilityLiveRegion="polite" color="textSecondary" isCentered>
           {pulledRecordCount > 0
             ? t('home.restoredCount', { count: pulledRecordCount })
             : t('home.restoring')}

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
+import { Spinner } from '../../components/Spinner.js';
 import { Touchable } from '../../components/Touchable.js';
-import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens.js';
+import { spacing } from '../../theme/tokens.js';
 import { TournamentSummary } from '../tournaments/TournamentSummary.js';
 import { useFormatDates } from '../tournaments/useFormatDates.js';
 
@@ -16,11 +17,7 @@ function ListingMenuButton({ listing }) {
   const { t } = useTranslation();
   const { openMenu, isPending } = useListingMenu(listing);
   return isPending ? (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors.accent}
-      style={{ width: MIN_TOUCH_SIZE }}
-    />
+    <Spinner />
   ) : (
     <IconButton
       icon={EllipsisVertical}

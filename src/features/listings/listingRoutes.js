@@ -3,7 +3,7 @@ import { ListingFormScreen } from './ListingFormScreen.js';
 import { MyListingsScreen } from './MyListingsScreen.js';
 
 export const listingRoutes = {
-  MyListings: MyListingsScreen,
-  ListingForm: ListingFormScreen,
-  ListingImport: ListingImportScreen,
+  MyListings: () => MyListingsScreen,
+  ListingForm: () => ListingFormScreen,
+  ListingImport: () => ListingImportScreen,
 };

@@ -4,8 +4,8 @@ import { CheckInHistoryScreen } from './CheckInHistoryScreen.js';
 import { MatchPreparationScreen } from './MatchPreparationScreen.js';
 
 export const mindsetRoutes = {
-  Breathing: BreathingScreen,
-  CheckInHistory: CheckInHistoryScreen,
-  CheckInEditor: CheckInEditorScreen,
-  MatchPreparation: MatchPreparationScreen,
+  Breathing: () => BreathingScreen,
+  CheckInHistory: () => CheckInHistoryScreen,
+  CheckInEditor: () => CheckInEditorScreen,
+  MatchPreparation: () => MatchPreparationScreen,
 };

@@ -3,7 +3,7 @@ import { PlanGeneratorScreen } from './PlanGeneratorScreen.js';
 import { PlanPreviewScreen } from './PlanPreviewScreen.js';
 
 export const planRoutes = {
-  PlanGenerator: PlanGeneratorScreen,
-  PlanPreview: PlanPreviewScreen,
-  PlanDetail: PlanDetailScreen,
+  PlanGenerator: () => PlanGeneratorScreen,
+  PlanPreview: () => PlanPreviewScreen,
+  PlanDetail: () => PlanDetailScreen,
 };

@@ -3,7 +3,7 @@ import { SessionEditorScreen } from './SessionEditorScreen.js';
 import { SessionLoggerScreen } from './SessionLoggerScreen.js';
 
 export const sessionRoutes = {
-  SessionLogger: SessionLoggerScreen,
-  SessionDetail: SessionDetailScreen,
-  SessionEditor: SessionEditorScreen,
+  SessionLogger: () => SessionLoggerScreen,
+  SessionDetail: () => SessionDetailScreen,
+  SessionEditor: () => SessionEditorScreen,
 };

@@ -3,13 +3,13 @@ import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow.js';
+import { Spinner } from '../../components/Spinner.js';
 import { useToastAction } from '../../components/useToastAction.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { listDrafts } from '../auth/listDrafts.js';
 import { useAuthState } from '../auth/useAuthState.js';
 
-import { RowSpinner } from './RowSpinner.js';
 import { serializeDataExport } from './serializeDataExport.js';
 
 function useExportData() {
@@ -39,7 +39,7 @@ export function ExportDataRow() {
       icon={Download}
       title={t('settings.export.title')}
       subtitle={t('settings.export.hint')}
-      trailing={exportData.isPending ? <RowSpinner /> : undefined}
+      trailing={exportData.isPending ? <Spinner /> : undefined}
       onPress={exportData.run}
     />
   );

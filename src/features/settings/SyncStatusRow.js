@@ -9,12 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../components/IconBadge.js';
 import { IconButton } from '../../components/IconButton.js';
 import { ListRow } from '../../components/ListRow.js';
+import { Spinner } from '../../components/Spinner.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 import { useSyncProblems, useSyncStatus } from '../../sync/useSyncStatus.js';
-
-import { RowSpinner } from './RowSpinner.js';
 
 function useSyncSummary() {
   const { t } = useTranslation();
@@ -60,7 +59,7 @@ export function SyncStatusRow() {
       leading={<IconBadge icon={icon} color={color} />}
       title={title}
       subtitle={subtitle}
-      trailing={isRefreshing ? <RowSpinner /> : syncButton}
+      trailing={isRefreshing ? <Spinner /> : syncButton}
     />
   );
 }

@@ -6,10 +6,10 @@ import { PrivacyScreen } from './PrivacyScreen.js';
 import { SettingsScreen } from './SettingsScreen.js';
 
 export const settingsRoutes = {
-  Settings: SettingsScreen,
-  EditProfile: EditProfileScreen,
-  ChangeEmail: ChangeEmailScreen,
-  DeleteAccount: DeleteAccountScreen,
-  Privacy: PrivacyScreen,
-  Credits: CreditsScreen,
+  Settings: () => SettingsScreen,
+  EditProfile: () => EditProfileScreen,
+  ChangeEmail: () => ChangeEmailScreen,
+  DeleteAccount: () => DeleteAccountScreen,
+  Privacy: () => PrivacyScreen,
+  Credits: () => CreditsScreen,
 };

@@ -1,3 +1,3 @@
 import { TournamentDetailScreen } from './detail/TournamentDetailScreen.js';
 
-export const tournamentRoutes = { TournamentDetail: TournamentDetailScreen };
+export const tournamentRoutes = { TournamentDetail: () => TournamentDetailScreen };

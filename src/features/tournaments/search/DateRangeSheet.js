@@ -40,7 +40,7 @@ export function DateRangeSheet({ filters, onChange, onClose }) {
         )}
         onChange={(name) => onChange(presets[name])}
       />
-      <Text variant="caption" color="textSecondary" aria-live="polite">
+      <Text variant="caption" color="textSecondary" accessibilityLiveRegion="polite">
         {t(`tournaments.filters.${isChoosingLastDay ? 'chooseLastDay' : 'chooseFirstDay'}`)}
       </Text>
       <DatePicker value={fromDate} endValue={toDate} minDate={today} onChange={selectDay} />
