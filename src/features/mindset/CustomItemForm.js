@@ -11,7 +11,7 @@ import { spacing } from '../../theme/tokens.js';
 /** Adds an item to a checklist. `onAdd({ text })` resolves to whether it was saved. */
 export function CustomItemForm({ tournamentId, customItems, onAdd }) {
   const { t } = useTranslation();
-  const [item = '', setItem] = useLocalValue(`mindset/itemDraft/${tournamentId}`);
+  const [item = '', setItem] = useLocalValue(`draft/mindset/checklistItem/${tournamentId}`);
   const { validate, getError } = useValidation({
     schema: createCustomItemSchema(customItems),
     values: { item },
@@ -33,7 +33,7 @@ export function CustomItemForm({ tournamentId, customItems, onAdd }) {
       value={item}
       error={getError('item')}
       returnKeyType="done"
-      onChangeText={setItem}
+      onChangeText={(text) => setItem(text || undefined)}
       onSubmitEditing={submitItem}
       trailing={
         <IconButton

@@ -65,6 +65,26 @@ test('keeps a half-typed note after leaving the tab and restarting', async () =>
   expect(await screen.findByDisplayValue('Rushing the bla')).toBeOnTheScreen();
 });
 
+test('sign-out asks before erasing a half-typed note', async () => {
+  await openMindset();
+  await typeInto('Note', 'Rushing the bla');
+
+  await press('Profile and settings');
+  await press('Sign out');
+
+  expect(await screen.findByText(/an unsaved draft/)).toBeOnTheScreen();
+});
+
+test('a mood with a cleared note leaves no draft', async () => {
+  const { storage } = await openMindset();
+  await press('Focused', 'radio');
+  await typeInto('Note', 'Rushing the bla');
+
+  await typeInto('Note', '');
+
+  await waitFor(async () => expect((await storage.getAllKeys()).join()).not.toContain('/draft/'));
+});
+
 test('shows an edited check-in in the history and stores it with its date', async () => {
   const app = await openEditorFromHistory();
 

@@ -11,7 +11,7 @@ import { playHaptic } from '../../services/haptics.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useLocalValue } from '../../sync/useLocalValue.js';
 
-const INITIAL_VALUES = { score: 5, mood: null, note: '' };
+const INITIAL_SELECTION = { score: 5, mood: null };
 
 /** A new check-in, kept on the phone until it is saved. `tournamentId` is null for a daily one. */
 export function useCheckInDraft(tournamentId) {
@@ -19,13 +19,25 @@ export function useCheckInDraft(tournamentId) {
   const { engine } = useSync();
   const showToast = useToast();
   const today = useToday();
-  const [draft, setDraft] = useLocalValue(`mindset/checkInDraft/${tournamentId ?? 'daily'}`);
-  const values = draft ?? INITIAL_VALUES;
+  const scope = tournamentId ?? 'daily';
+  const [selection, setSelection] = useLocalValue(`mindset/checkInSelection/${scope}`);
+  // Sign-out asks before it erases a "draft/" value, so only typed text is stored under one.
+  const [note, setNote] = useLocalValue(`draft/mindset/checkInNote/${scope}`);
+  const values = { ...INITIAL_SELECTION, ...selection, note: note ?? '' };
   const validation = useValidation({ schema: checkInFormSchema, values, namespace: 'mindset' });
 
   function discard() {
     validation.hideErrors();
-    setDraft(undefined);
+    setSelection(undefined);
+    setNote(undefined);
+  }
+
+  function setValue(name, value) {
+    if (name === 'note') {
+      setNote(value || undefined);
+    } else {
+      setSelection((current) => ({ ...current, [name]: value }));
+    }
   }
 
   const save = useToastAction(async () => {
@@ -45,11 +57,10 @@ export function useCheckInDraft(tournamentId) {
 
   return {
     values,
-    isStarted: draft !== undefined,
+    isStarted: selection !== undefined || note !== undefined,
     getError: validation.getError,
-    setValue: (name, value) =>
-      setDraft((current = INITIAL_VALUES) => ({ ...current, [name]: value })),
-    start: () => setDraft(INITIAL_VALUES),
+    setValue,
+    start: () => setSelection(INITIAL_SELECTION),
     discard,
     save: save.run,
   };
