@@ -245,6 +245,28 @@ describe('calendar', () => {
     expect(calendar.events.size).toBe(0);
   });
 
+  test('keeps the event when a stale phone overwrites calendarEventId', async () => {
+    const { calendar, account, listing, push } = await renderWithReminderAndEvent();
+    await expectSavedRows(account, [{ calendarEventId: expect.any(String) }]);
+    const staleRecord = createSavedTournament(account.userId, listing, { reminder: false });
+    await writeRecords(account.userId, { savedTournaments: [staleRecord] });
+
+    await setAppState('active');
+    await expectReminders(push, []);
+
+    expect(screen.getByText('In your calendar')).toBeOnTheScreen();
+    expect(calendar.events.size).toBe(1);
+  });
+
+  test('deletes the event when the player removes it', async () => {
+    const { calendar } = await renderWithReminderAndEvent();
+
+    await press('Remove from calendar');
+
+    await screen.findByText('Add to calendar');
+    expect(calendar.events.size).toBe(0);
+  });
+
   test('deletes the event when another phone removes the tournament', async () => {
     const { calendar, account, listing } = await renderWithReminderAndEvent();
     await expectSavedRows(account, [{ calendarEventId: expect.any(String) }]);

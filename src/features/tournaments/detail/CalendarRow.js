@@ -41,7 +41,7 @@ export function CalendarRow({ tournament, permission }) {
     });
   });
 
-  if (!record?.calendarEventId || !storedEvents?.[recordId]) {
+  if (!record || !storedEvents?.[recordId]) {
     const title = t('tournaments.calendar.add');
     return <ListRow icon={CalendarPlus} title={title} subtitle={subtitle} onPress={addEvent.run} />;
   }

@@ -68,7 +68,8 @@ export function createCalendarSync({ calendar, store, engine }) {
     if (!storedEvent) {
       return setStoredEvent(recordId, null);
     }
-    if (!record?.calendarEventId || record.tournament.status !== 'published') {
+    // `calendarEventId` does not decide: a write from a stale phone can reset it to null.
+    if (record?.tournament.status !== 'published') {
       await calendar.deleteEvent(storedEvent);
       return setStoredEvent(recordId, null);
     }
@@ -82,9 +83,12 @@ export function createCalendarSync({ calendar, store, engine }) {
   // A tournament that has been played stays in the calendar as the player's history.
   function listCurrentRecordIds() {
     const today = getToday();
-    const addedRecords = Object.values(getRecords()).filter((record) => record.calendarEventId);
+    const storedEvents = getStoredEvents();
+    const addedRecords = Object.values(getRecords()).filter(
+      ({ id, calendarEventId }) => storedEvents[id] || calendarEventId,
+    );
     const datesById = {
-      ...getStoredEvents(),
+      ...storedEvents,
       ...Object.fromEntries(addedRecords.map(({ id, tournament }) => [id, tournament])),
     };
     return Object.keys(datesById).filter((id) => datesById[id].endDate >= today);
@@ -113,8 +117,12 @@ export function createCalendarSync({ calendar, store, engine }) {
 
     removeEvent: (recordId) =>
       enqueueTask(async () => {
+        const storedEvent = await findStoredEvent(recordId);
+        if (storedEvent) {
+          await calendar.deleteEvent(storedEvent);
+        }
+        await setStoredEvent(recordId, null);
         await saveEventId(recordId, null);
-        await reconcileEvent(recordId);
       }),
   };
 }

@@ -7,6 +7,8 @@ import { IconButton } from '../../../components/IconButton.js';
 import { useToast } from '../../../components/ToastProvider.js';
 import { useToastAction } from '../../../components/useToastAction.js';
 import { playHaptic } from '../../../services/haptics.js';
+import { useSync } from '../../../sync/SyncProvider.js';
+import { STORED_EVENTS } from '../device/createCalendarSync.js';
 
 import { useSavedTournament } from './useSavedTournament.js';
 
@@ -14,6 +16,7 @@ export function SaveButton({ tournament }) {
   const { t } = useTranslation();
   const dialog = useDialog();
   const showToast = useToast();
+  const { store } = useSync();
   const { record, save, remove } = useSavedTournament(tournament.id);
   const restore = useToastAction(() => save(tournament, record));
 
@@ -26,7 +29,8 @@ export function SaveButton({ tournament }) {
   // Undo cannot bring back a deleted calendar event, so that case asks first.
   async function removeTournament() {
     const message = t('tournaments.saved.removedToast');
-    if (!record.calendarEventId) {
+    const hasEvent = Boolean(record.calendarEventId || store.getValue(STORED_EVENTS)?.[record.id]);
+    if (!hasEvent) {
       await remove();
       showToast({ message, action: { label: t('common.undo'), onPress: restore.run } });
       return;
