@@ -1,5 +1,5 @@
 import { getPlanDayIndex, getTaperStartIndex } from './planDates.js';
-import { getPeakWeeklyMinutes } from './planSchedule.js';
+import { getPeakWeeklyMinutes, getWeeklyCapMinutes } from './planSchedule.js';
 
 /** Returns the days from `firstIndex` that `session` may take. A full session avoids the taper. */
 function listAllowedDays(plan, session, firstIndex) {
@@ -45,11 +45,12 @@ function rescheduleSessions({ plan, session, dayIndex, capMinutes }) {
  * the cap. `plan.sessions` must be sorted by `dayIndex`.
  */
 export function listSessionMoves({ plan, session, weeklyHours, today }) {
+  const capMinutes = getWeeklyCapMinutes(plan, weeklyHours);
   return listAllowedDays(plan, session, getPlanDayIndex(plan.startDate, today))
     .filter((dayIndex) => plan.sessions.every((other) => other.dayIndex !== dayIndex))
     .map((dayIndex) => ({
       dayIndex,
-      changes: rescheduleSessions({ plan, session, dayIndex, capMinutes: weeklyHours * 60 }),
+      changes: rescheduleSessions({ plan, session, dayIndex, capMinutes }),
     }))
     .filter(({ changes }) => changes !== null);
 }

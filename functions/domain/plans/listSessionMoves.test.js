@@ -41,6 +41,10 @@ test('without spare hours, the later session that would exceed the cap is delaye
   ]);
 });
 
+test('lowering weeklyHours after the plan is built leaves the same moves', () => {
+  expect(listMoves({ plannedHours: 3, weeklyHours: 1 }).moves).toEqual(listMoves({}).moves);
+});
+
 test('a daily plan has no free day', () => {
   expect(listMoves({ sessionsPerWeek: 7 }).moves).toEqual([]);
 });

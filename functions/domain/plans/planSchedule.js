@@ -46,14 +46,18 @@ export function getPeakWeeklyMinutes(sessions) {
 }
 
 /**
- * Whether a skipped `session` fits the weekly cap again, since a moved session may have used its
- * minutes. The plan's own weekly total is always allowed, because `weeklyHours` can be lowered.
+ * Returns the minutes that any 7 days of a saved `plan` may hold. The plan's own weekly total is
+ * always allowed, because `weeklyHours` can be lowered after the plan is built.
  */
-export function canRestoreSkippedSession({ plan, session, weeklyHours }) {
+export function getWeeklyCapMinutes(plan, weeklyHours) {
   const sessionMinutes = Math.max(...plan.sessions.map(({ minutes }) => minutes));
-  const capMinutes = Math.max(weeklyHours * 60, plan.sessionsPerWeek * sessionMinutes);
+  return Math.max(weeklyHours * 60, plan.sessionsPerWeek * sessionMinutes);
+}
+
+/** Whether a skipped `session` fits the weekly cap again: a moved one may have used its minutes. */
+export function canRestoreSkippedSession({ plan, session, weeklyHours }) {
   const sessions = plan.sessions.map((other) =>
     other.id === session.id ? { ...other, status: 'pending' } : other,
   );
-  return getPeakWeeklyMinutes(sessions) <= capMinutes;
+  return getPeakWeeklyMinutes(sessions) <= getWeeklyCapMinutes(plan, weeklyHours);
 }

@@ -1,4 +1,9 @@
-import { canRestoreSkippedSession, getPlanDayDate, listSessionMoves } from '@baulkline/domain';
+import {
+  canRestoreSkippedSession,
+  getPlanDayDate,
+  getWeeklyCapMinutes,
+  listSessionMoves,
+} from '@baulkline/domain';
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
@@ -20,7 +25,7 @@ import { useReportPlan } from './useReportPlan.js';
 /** What a player can do to a saved `plan`. Everything but a report works offline. */
 export function usePlanActions(plan, { onMoved }) {
   const { t } = useTranslation();
-  const { formatDate, formatRelativeDate } = useFormat();
+  const { formatDate, formatMinutes, formatRelativeDate } = useFormat();
   const { store, engine } = useSync();
   const { weeklyHours } = useProfile();
   const today = useToday();
@@ -57,7 +62,9 @@ export function usePlanActions(plan, { onMoved }) {
     }
     const dayIndex = await dialog.chooseAction({
       title: t('plans.detail.moveTitle'),
-      message: t('plans.detail.moveMessage', { hours: weeklyHours }),
+      message: t('plans.detail.moveMessage', {
+        budget: formatMinutes(getWeeklyCapMinutes(plan, weeklyHours)),
+      }),
       actions: moves.map(describeMove),
     });
     if (dayIndex) {

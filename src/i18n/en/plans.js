@@ -110,7 +110,7 @@ export const plans = {
     showMissed: 'Catch up',
     move: 'Move to another day',
     moveTitle: 'Move to which day?',
-    moveMessage: 'These free days keep you within {{hours}} h a week.',
+    moveMessage: 'These free days keep you within {{budget}} a week.',
     moveDelays_one: 'Puts back {{count}} later session',
     moveDelays_other: 'Puts back {{count}} later sessions',
     moved: 'Session moved to {{date}}',

@@ -113,7 +113,7 @@ export const plans = {
     showMissed: 'Nadrób',
     move: 'Przenieś na inny dzień',
     moveTitle: 'Na który dzień przenieść?',
-    moveMessage: 'W te wolne dni zmieścisz się w {{hours}} godz. tygodniowo.',
+    moveMessage: 'W te wolne dni zmieścisz się w {{budget}} tygodniowo.',
     moveDelays_one: 'Przesuwa {{count}} późniejszy trening',
     moveDelays_few: 'Przesuwa {{count}} późniejsze treningi',
     moveDelays_many: 'Przesuwa {{count}} późniejszych treningów',
