@@ -1,4 +1,8 @@
-import { compareTournamentsByDate, isReminderPossible } from './tournamentDates.js';
+import {
+  compareTournamentsByDate,
+  getReminderTime,
+  isReminderPossible,
+} from './tournamentDates.js';
 
 // iOS keeps at most 64 pending notifications. Later ones are scheduled as these pass.
 const MAX_SCHEDULED_REMINDERS = 64;
@@ -41,4 +45,12 @@ export function listPendingReminders(savedTournaments, nowMs) {
     .filter(({ reminder, tournament }) => reminder && isReminderPossible(tournament, nowMs))
     .sort((first, second) => compareTournamentsByDate(first.tournament, second.tournament))
     .slice(0, MAX_SCHEDULED_REMINDERS);
+}
+
+/** Returns the saved records of published tournaments whose reminder is on and has fallen due. */
+export function listDueReminders(savedTournaments, nowMs) {
+  return savedTournaments.filter(
+    ({ reminder, tournament }) =>
+      reminder && tournament.status === 'published' && getReminderTime(tournament) <= nowMs,
+  );
 }

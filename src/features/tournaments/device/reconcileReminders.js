@@ -19,15 +19,24 @@ function includesNotification(notifications, notification) {
   );
 }
 
+/** Whether `notification` is current and only awaits delivery, which Android can delay. */
+function isAwaitingDelivery({ id, at }, dueRecords) {
+  return dueRecords.some((record) => record.id === id && getReminderTime(record.tournament) === at);
+}
+
 /**
  * Makes the phone's scheduled notifications equal to one for each of the saved `records`. Any
- * other is cancelled, including those of a previous account. A second run changes nothing.
+ * other is cancelled, including those of a previous account, unless it is the undelivered
+ * reminder of one of `dueRecords`. A second run changes nothing.
  */
-export async function reconcileReminders({ push, records, isGranted, t }) {
+export async function reconcileReminders({ push, records, dueRecords, isGranted, t }) {
   const expected = records.map((record) => createNotification(record, t));
   const scheduled = await push.listScheduled();
   for (const notification of scheduled) {
-    if (!includesNotification(expected, notification)) {
+    if (
+      !includesNotification(expected, notification) &&
+      !isAwaitingDelivery(notification, dueRecords)
+    ) {
       await push.cancel(notification.id);
     }
   }

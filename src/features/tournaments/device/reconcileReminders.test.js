@@ -1,3 +1,5 @@
+import { getReminderTime, listDueReminders } from '@baulkline/domain';
+
 import { createFakePushService } from '../../../../test/fakes/createFakePushService.js';
 import { createI18n } from '../../../i18n/createI18n.js';
 
@@ -10,7 +12,13 @@ const RECORD = {
 };
 
 function reconcile(push, { language = 'en', isGranted = true } = {}) {
-  return reconcileReminders({ push, records: [RECORD], isGranted, t: createI18n(language).t });
+  return reconcileReminders({
+    push,
+    records: [RECORD],
+    dueRecords: [],
+    isGranted,
+    t: createI18n(language).t,
+  });
 }
 
 test('a second run makes no call', async () => {
@@ -46,4 +54,19 @@ test('schedules nothing without the permission', async () => {
   await reconcile(push, { isGranted: false });
 
   expect(push.calls).toEqual([]);
+});
+
+test.each([
+  ['is kept while its reminder is on', true, 'published', 1],
+  ['is cancelled once its reminder is off', false, 'published', 0],
+  ['is cancelled once its tournament is withdrawn', true, 'withdrawn', 0],
+])('a notification that is five minutes late %s', async (_, reminder, status, expectedCount) => {
+  const push = createFakePushService();
+  await reconcile(push);
+  const record = { ...RECORD, reminder, tournament: { ...RECORD.tournament, status } };
+  const dueRecords = listDueReminders([record], getReminderTime(record.tournament) + 5 * 60_000);
+
+  await reconcileReminders({ push, records: [], dueRecords, isGranted: true });
+
+  expect(await push.listScheduled()).toHaveLength(expectedCount);
 });

@@ -1,3 +1,4 @@
+import { listDueReminders } from '@baulkline/domain';
 import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components/ToastProvider.js';
 import { useOnForeground } from '../../../hooks/useOnForeground.js';
 import { useServices } from '../../../services/ServicesContext.js';
-import { useRecords } from '../../../sync/useRecords.js';
+import { useProfile, useRecords } from '../../../sync/useRecords.js';
 
 import { reconcileReminders } from './reconcileReminders.js';
 import { useCalendarSync } from './useCalendarSync.js';
@@ -19,6 +20,7 @@ export function useDeviceReconciliation() {
   const { push, calendar } = useServices();
   const calendarSync = useCalendarSync();
   const records = useRecords('savedTournaments');
+  const { areRemindersEnabled } = useProfile();
   const listPendingReminders = useListPendingReminders();
   const pushStatus = usePermission('push').status;
   const calendarStatus = usePermission('calendar').status;
@@ -28,7 +30,13 @@ export function useDeviceReconciliation() {
   function updateReminders() {
     enqueueReminderTask(async () => {
       const isGranted = (await push.getPermission()) === 'granted';
-      await reconcileReminders({ push, records: listPendingReminders(), isGranted, t });
+      await reconcileReminders({
+        push,
+        records: listPendingReminders(),
+        dueRecords: areRemindersEnabled ? listDueReminders(records, Date.now()) : [],
+        isGranted,
+        t,
+      });
     }).catch(() =>
       showToast({ message: t('tournaments.failures.reminder-update'), isError: true }),
     );
