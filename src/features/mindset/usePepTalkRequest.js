@@ -4,10 +4,10 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useGetRequestLocale } from '../../i18n/useLocale.js';
-import { getFailureReason } from '../../services/failures.js';
 import { playHaptic } from '../../services/haptics.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useSync } from '../../sync/SyncProvider.js';
+import { pullWithdrawnConsent } from '../ai/pullWithdrawnConsent.js';
 import { useEnsureAiConsent } from '../ai/useEnsureAiConsent.js';
 
 import { useUpdatePreparation } from './usePreparation.js';
@@ -37,10 +37,7 @@ export function usePepTalkRequest(tournamentId) {
       playHaptic('success');
       AccessibilityInfo.announceForAccessibility(text);
     } catch (failure) {
-      if (getFailureReason(failure) === 'consent-required') {
-        // Consent was withdrawn on another phone. After this pull, a retry asks for it again.
-        await engine.pullChanges(['profiles']);
-      }
+      await pullWithdrawnConsent(engine, failure);
       throw failure;
     } finally {
       setIsGenerating(false);

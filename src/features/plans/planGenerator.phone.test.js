@@ -2,7 +2,7 @@ import { addCalendarDays } from '@baulkline/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 
-import { readRows } from '../../../dev/emulatorAdmin.js';
+import { readDocument, readRows, writeRecords } from '../../../dev/emulatorAdmin.js';
 import { createSampleTraining } from '../../../dev/seed/createSampleTraining.js';
 import { renderHome } from '../../../test/support/renderApp.js';
 import { testFetch } from '../../../test/support/testFetch.js';
@@ -88,6 +88,18 @@ describe('the generator', () => {
 
     expect(screen.getByText('Building a plan needs a connection.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Build my plan' })).toBeDisabled();
+  });
+
+  test('asks for consent again after it was withdrawn on another phone', async () => {
+    const { account } = await openGenerator();
+    const profile = await readDocument(`profiles/${account.userId}`);
+    await writeRecords(account.userId, { profiles: [{ ...profile, aiConsentAt: null }] });
+    await press('Build my plan');
+    await screen.findByText(/^Turn on the AI coach first/);
+
+    await press(/Build my plan|Try again/);
+
+    expect(await screen.findByRole('button', { name: 'I agree' })).toBeOnTheScreen();
   });
 
   test('keeps the form after a failure, without a retry of its own', async () => {

@@ -4,6 +4,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useGetRequestLocale } from '../../i18n/useLocale.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useSync } from '../../sync/SyncProvider.js';
+import { pullWithdrawnConsent } from '../ai/pullWithdrawnConsent.js';
 import { useEnsureAiConsent } from '../ai/useEnsureAiConsent.js';
 
 // The margin covers a cold start, which the function's own timeout does not count.
@@ -16,10 +17,16 @@ export function useGeneratePlan(onGenerated) {
   const ensureAiConsent = useEnsureAiConsent();
   const getRequestLocale = useGetRequestLocale();
   return useAsyncAction(async (settings) => {
-    if (await ensureAiConsent()) {
+    if (!(await ensureAiConsent())) {
+      return;
+    }
+    try {
       await engine.flushOutbox();
       const request = { ...settings, ...getRequestLocale() };
       onGenerated(await callables.call('generatePlan', request, { timeoutMs: TIMEOUT_MS }));
+    } catch (failure) {
+      await pullWithdrawnConsent(engine, failure);
+      throw failure;
     }
   });
 }
