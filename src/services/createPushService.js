@@ -76,7 +76,13 @@ export function createPushService() {
     },
 
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
-    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+
+    /** Removes pending and delivered reminders, and a tap that has not been handled. */
+    async cancelAll() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+      Notifications.clearLastNotificationResponse();
+    },
 
     /**
      * Calls `listener(tournamentId)` once for each tapped reminder, including the one that

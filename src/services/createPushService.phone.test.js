@@ -21,6 +21,9 @@ Object.assign(globalThis.expo.modules, {
     cancelScheduledNotificationAsync: async (identifier) => requests.delete(identifier),
     cancelAllScheduledNotificationsAsync: async () => requests.clear(),
   },
+  ExpoNotificationPresenter: {
+    dismissAllNotificationsAsync: async () => nativeCalls.push('dismiss all'),
+  },
   ExpoNotificationChannelManager: {
     setNotificationChannelAsync: async (id, { name }) => nativeCalls.push(`channel ${name}`),
   },
@@ -80,6 +83,22 @@ test.each(['cancel', 'cancelAll'])('%s removes a scheduled notification', async 
   await push[method](id);
 
   expect(await push.listScheduled()).toEqual([]);
+});
+
+test('cancelAll dismisses delivered notifications', async () => {
+  await push.cancelAll();
+
+  expect(nativeCalls).toEqual(['dismiss all']);
+});
+
+test('cancelAll discards a tap that has not been handled', async () => {
+  phone.lastResponse = await createTapResponse();
+  const listener = jest.fn();
+
+  await push.cancelAll();
+  push.subscribeToTaps(listener)();
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 test('creates the Android channel before the prompt', async () => {
