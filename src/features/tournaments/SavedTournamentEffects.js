@@ -1,3 +1,4 @@
+import { addCalendarDays } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -10,11 +11,14 @@ import { useDeviceReconciliation } from './device/useDeviceReconciliation.js';
 import { usePushRegistration } from './device/usePushRegistration.js';
 import { useGetListingQuery } from './saved/useGetListingQuery.js';
 
+// A last-minute postponement may first be read after the saved end date has passed.
+const REFRESH_DAYS_AFTER_END = 14;
+
 function useSavedListingRefresh() {
-  const today = useToday();
+  const earliestEndDate = addCalendarDays(useToday(), -REFRESH_DAYS_AFTER_END);
   const getListingQuery = useGetListingQuery();
   const queries = useRecords('savedTournaments')
-    .filter(({ tournament }) => tournament.endDate >= today)
+    .filter(({ tournament }) => tournament.endDate >= earliestEndDate)
     .map(({ tournamentId }) => getListingQuery(tournamentId));
   useQueries({ queries });
 }

@@ -122,6 +122,19 @@ describe('a changed listing', () => {
     await expectSavedRows(account, [{ previousDates: { startDate: listing.startDate } }]);
   });
 
+  test('when postponed after its saved end date updates the saved copy', async () => {
+    const [listing] = await tournaments.write({});
+    const endedListing = { ...listing, ...getDatesFromToday(-3) };
+
+    const { account } = await renderHome({
+      createRecords: ({ userId }) => ({
+        savedTournaments: [createSavedTournament(userId, endedListing)],
+      }),
+    });
+
+    await expectSavedRows(account, [{ tournament: { startDate: listing.startDate } }]);
+  });
+
   test('when withdrawn is labelled, and its reminder and event go', async () => {
     const { listing, push, calendar } = await renderWithReminderAndEvent();
     await tournaments.write({ ...listing, status: 'withdrawn' });
