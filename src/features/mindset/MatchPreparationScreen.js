@@ -28,7 +28,8 @@ export function MatchPreparationScreen({ navigation, route }) {
   const title = t('mindset.preparation.title');
 
   if (!saved) {
-    const openSearch = () => navigation.popTo('Home', { screen: 'Tournaments' });
+    const openSearch = () =>
+      navigation.popTo('Home', { screen: 'Tournaments', params: { view: 'find' } });
     return (
       <Screen title={title}>
         <EmptyState

@@ -56,7 +56,7 @@ export function TournamentSection() {
             icon={Search}
             title={t('mindset.tournaments.find')}
             subtitle={t('mindset.tournaments.findMessage')}
-            onPress={() => navigation.navigate('Tournaments')}
+            onPress={() => navigation.navigate('Tournaments', { view: 'find' })}
           />
         )}
       </Card>

@@ -1,5 +1,4 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
@@ -14,10 +13,12 @@ import { TournamentSearch } from './search/TournamentSearch.js';
 
 const VIEWS = ['find', 'saved'];
 
-export function TournamentsScreen({ navigation }) {
+/** Route params: an optional `{ view }`, "find" or "saved". */
+export function TournamentsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { isEditor } = useProfile();
-  const [view, setView] = useState('find');
+  const view = route.params?.view ?? 'find';
+  const setView = (nextView) => navigation.setParams({ view: nextView });
 
   const header = (
     <>

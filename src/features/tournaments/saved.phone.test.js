@@ -17,7 +17,7 @@ import {
   openTournament,
   pressText,
 } from '../../../test/support/tournamentActions.js';
-import { press, setAppState, setSwitch } from '../../../test/support/userActions.js';
+import { openTab, press, setAppState, setSwitch } from '../../../test/support/userActions.js';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 
@@ -106,6 +106,16 @@ describe('saving', () => {
 
     await expectSavedRows(account, [{ tournamentId: listing.id, isDeleted: false }]);
   });
+});
+
+test('"Find a tournament" opens the search when the saved list was shown last', async () => {
+  await renderHome();
+  await openSavedList();
+  await openTab('Mindset');
+
+  await press(/Find a tournament/);
+
+  expect(await screen.findByLabelText('Search tournaments')).toBeOnTheScreen();
 });
 
 describe('a changed listing', () => {

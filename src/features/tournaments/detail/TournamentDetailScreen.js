@@ -17,7 +17,7 @@ function TournamentLoader({ tournamentId, navigation }) {
   }
   const findAction = {
     label: t('tournaments.saved.find'),
-    onPress: () => navigation.popTo('Home', { screen: 'Tournaments' }),
+    onPress: () => navigation.popTo('Home', { screen: 'Tournaments', params: { view: 'find' } }),
   };
   return (
     <Screen title="">
