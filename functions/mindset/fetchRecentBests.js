@@ -1,17 +1,10 @@
-import { addCalendarDays, calculateSuccessRate, CATEGORIES } from '@baulkline/domain';
+import { addCalendarDays, listRankableCategories } from '@baulkline/domain';
 
 const RECENT_DAY_COUNT = 90;
 const RECENT_SESSION_COUNT = 10;
-// Fewer attempts would let one lucky shot count as a strength.
-const MIN_CATEGORY_ATTEMPTS = 10;
 
 function findStrongestSkill(results) {
-  const skills = CATEGORIES.flatMap((category) => {
-    const categoryResults = results.filter((result) => result.category === category);
-    const attempts = categoryResults.reduce((sum, result) => sum + result.attempts, 0);
-    const successRate = calculateSuccessRate(categoryResults);
-    return attempts >= MIN_CATEGORY_ATTEMPTS && successRate > 0 ? [{ category, successRate }] : [];
-  });
+  const skills = listRankableCategories(results).filter(({ successRate }) => successRate > 0);
   return skills.sort((first, second) => second.successRate - first.successRate)[0] ?? null;
 }
 

@@ -16,6 +16,7 @@ export const EVALUATION_CONTEXT = {
       breakbuilding: null,
       longgame: 38.5,
     },
+    weakestCategory: 'longgame',
   },
   activePlanSummary: 'League season; day 5 of 28; focus: longgame; 2 of 12 sessions done',
 };

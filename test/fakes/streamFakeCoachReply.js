@@ -1,9 +1,4 @@
-import {
-  DRILL_CATALOG,
-  findWeakestCategory,
-  isAboutInjury,
-  normalizeSearchText,
-} from '@baulkline/domain';
+import { DRILL_CATALOG, isAboutInjury, normalizeSearchText } from '@baulkline/domain';
 
 import { FAKE_COACH_TEXTS } from './fakeCoachTexts.js';
 
@@ -33,8 +28,7 @@ function chooseSubject({ context, messages }) {
   if (messages.length === 1 && context.topic === 'general' && !GENERAL_PATTERN.test(words)) {
     return null;
   }
-  const rates = context.recentStats?.successRateByCategory;
-  return (rates && findWeakestCategory(rates)) ?? 'potting';
+  return context.recentStats?.weakestCategory ?? 'potting';
 }
 
 function describeStats(subject, stats, texts) {

@@ -1,9 +1,5 @@
 import { countDaysBetween } from '../calendarDate.js';
-import {
-  filterSessionsByPeriod,
-  findWeakestCategory,
-  summarizeSessions,
-} from '../progress/index.js';
+import { filterSessionsByPeriod, summarizeSessions } from '../progress/index.js';
 
 import { COACH_STATS_DAY_COUNT } from './coachSchemas.js';
 
@@ -41,7 +37,7 @@ export function listStarterQuestions(recentStats) {
     return [];
   }
   const { successRateByCategory, highestBreak, averageConfidence } = recentStats;
-  const category = findWeakestCategory(successRateByCategory);
+  const category = recentStats.weakestCategory;
   const targetBreak =
     highestBreak !== null && BREAK_MILESTONES.find((value) => value > highestBreak);
   return [

@@ -19,7 +19,7 @@ function createMeasureSchema(maximum = Number.MAX_SAFE_INTEGER) {
   return v.nullish(v.pipe(v.number(), v.minValue(0), v.maxValue(maximum)), null);
 }
 
-// v.object drops unknown keys, so only these numbers reach the model.
+// v.object drops unknown keys, so only these values reach the model.
 const recentStatsSchema = v.object({
   sessionCount: createMeasureSchema(),
   minutes: createMeasureSchema(),
@@ -30,6 +30,7 @@ const recentStatsSchema = v.object({
     v.object(v.entriesFromList(CATEGORIES, createMeasureSchema(100))),
     {},
   ),
+  weakestCategory: v.nullish(v.picklist(CATEGORIES)),
 });
 
 export const coachRequestSchema = v.object({

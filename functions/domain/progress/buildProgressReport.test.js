@@ -98,12 +98,17 @@ test('shows a drill improving while a harder drill lowers the pooled rate', () =
 });
 
 test.each([
-  [{ potting: 60, safety: 0, longgame: null }, 'safety'],
-  [{ potting: 60, safety: null }, null],
-  [{ potting: 60, safety: 60 }, null],
-  [{ potting: null }, null],
-])('findWeakestCategory(%j) is %s', (rates, expectedCategory) => {
-  expect(findWeakestCategory(rates)).toBe(expectedCategory);
+  [{ potting: [6, 10], safety: [0, 10] }, 'safety'],
+  [{ potting: [40, 200], cueball: [5, 10], safety: [0, 9] }, 'potting'],
+  [{ potting: [6, 10] }, null],
+  [{ potting: [6, 10], safety: [6, 10] }, null],
+  [{}, null],
+])('findWeakestCategory of the [successes, attempts] %j is %s', (scores, expectedCategory) => {
+  const results = Object.entries(scores).map(([category, [successes, attempts]]) =>
+    createResult(successes, attempts, { category }),
+  );
+
+  expect(findWeakestCategory(results)).toBe(expectedCategory);
 });
 
 test('groups the same month of different years separately', () => {

@@ -5,7 +5,7 @@ export * from './groupSessionsByMonth.js';
 export * from './listDailyPoints.js';
 export {
   filterSessionsByPeriod,
-  findWeakestCategory,
+  listRankableCategories,
   summarizeSessions,
 } from './summarizeSessions.js';
 export * from './weeklyPractice.js';

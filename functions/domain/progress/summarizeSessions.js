@@ -3,6 +3,9 @@ import { CATEGORIES } from '../constants.js';
 import { calculateSuccessRate } from './calculateSuccessRate.js';
 import { filterByPeriod, getPeriod } from './periods.js';
 
+// With fewer attempts, one shot could make a category the weakest or the strongest.
+const MIN_CATEGORY_ATTEMPTS = 10;
+
 /** Returns the sessions dated in the `dayCount` days that end on `endDate`, inclusive. */
 export function filterSessionsByPeriod(sessions, endDate, dayCount) {
   return filterByPeriod(sessions, getPeriod(endDate, dayCount));
@@ -28,6 +31,25 @@ export function findHighestBreak(sessions) {
   return breaks.length === 0 ? null : Math.max(...breaks);
 }
 
+/** Returns `{ category, successRate }` for each category with enough attempts to be ranked. */
+export function listRankableCategories(results) {
+  return CATEGORIES.flatMap((category) => {
+    const categoryResults = results.filter((result) => result.category === category);
+    return sumField(categoryResults, 'attempts') >= MIN_CATEGORY_ATTEMPTS
+      ? [{ category, successRate: calculateSuccessRate(categoryResults) }]
+      : [];
+  });
+}
+
+/** Returns the rankable category with the lowest rate, or null when no other is higher. */
+export function findWeakestCategory(results) {
+  const categories = listRankableCategories(results);
+  const lowestRate = Math.min(...categories.map(({ successRate }) => successRate));
+  return categories.some(({ successRate }) => successRate > lowestRate)
+    ? categories.find(({ successRate }) => successRate === lowestRate).category
+    : null;
+}
+
 /** Returns totals for logged sessions. A measure with no data is null. */
 export function summarizeSessions(sessions) {
   const results = listResults(sessions);
@@ -43,14 +65,6 @@ export function summarizeSessions(sessions) {
         calculateSuccessRate(results.filter((result) => result.category === category)),
       ]),
     ),
+    weakestCategory: findWeakestCategory(results),
   };
-}
-
-/** Returns the category with the lowest rate, or null when no practised category is higher. */
-export function findWeakestCategory(successRateByCategory) {
-  const rates = Object.values(successRateByCategory).filter((rate) => rate !== null);
-  const lowestRate = Math.min(...rates);
-  return rates.some((rate) => rate > lowestRate)
-    ? CATEGORIES.find((category) => successRateByCategory[category] === lowestRate)
-    : null;
 }

@@ -1,6 +1,5 @@
 import {
   filterSessionsByPeriod,
-  findWeakestCategory,
   getMaxPlanLength,
   LEVEL_PRIORITY_CATEGORIES,
   planFormSchema,
@@ -26,7 +25,7 @@ function useWeakestCategory() {
   const today = useToday();
   return useMemo(() => {
     const recentSessions = filterSessionsByPeriod(sessions, today, SUGGESTION_DAY_COUNT);
-    return findWeakestCategory(summarizeSessions(recentSessions).successRateByCategory);
+    return summarizeSessions(recentSessions).weakestCategory;
   }, [sessions, today]);
 }
 

@@ -55,12 +55,17 @@ const Overview = memo(function Overview({ report }) {
 
 const Details = memo(function Details({ report }) {
   const hasSessions = report.sessions.length > 0;
-  const { successRateByCategory } = summarizeSessions(report.sessions);
+  const { successRateByCategory, weakestCategory } = summarizeSessions(report.sessions);
   const drills = compareDrillRates(report.sessions, report.previousSessions);
   const hasDrills = drills.length > 0;
   return (
     <>
-      {hasDrills && <SkillsCard successRateByCategory={successRateByCategory} />}
+      {hasDrills && (
+        <SkillsCard
+          successRateByCategory={successRateByCategory}
+          weakestCategory={weakestCategory}
+        />
+      )}
       {hasSessions && <HighestBreakCard report={report} />}
       {(hasSessions || report.checkInPoints.length > 0) && <ConfidenceCard report={report} />}
       <WeeklyPracticeCard />

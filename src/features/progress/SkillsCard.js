@@ -1,4 +1,4 @@
-import { CATEGORIES, findWeakestCategory, suggestDrillForCategory } from '@baulkline/domain';
+import { CATEGORIES, suggestDrillForCategory } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -64,9 +64,8 @@ const DrillSuggestion = memo(function DrillSuggestion({ category }) {
   );
 });
 
-export function SkillsCard({ successRateByCategory }) {
+export function SkillsCard({ successRateByCategory, weakestCategory }) {
   const { t } = useTranslation();
-  const weakestCategory = findWeakestCategory(successRateByCategory);
   return (
     <Card>
       <CardTitle title={t('progress.bySkill')} />
