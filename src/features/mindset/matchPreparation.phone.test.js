@@ -1,3 +1,4 @@
+import { EMPTY_PREPARATION } from '@baulkline/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
@@ -10,6 +11,7 @@ import { createSampleSavedTournaments } from '../../../dev/seed/createSampleTour
 import { renderHome } from '../../../test/support/renderApp.js';
 import { testFetch } from '../../../test/support/testFetch.js';
 import { openTab, press, typeInto } from '../../../test/support/userActions.js';
+import { getScopedId } from '../../sync/syncedCollections.js';
 
 const FAKE_PEP_TALK = /Łódź Open is coming up/;
 
@@ -96,6 +98,22 @@ test('shows the last pep talk offline after a restart', async () => {
 
   expect(await screen.findByText(FAKE_PEP_TALK)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'New pep talk' })).toBeDisabled();
+});
+
+test('a pep talk keeps a tick made on another phone', async () => {
+  const app = await openPreparation();
+  const { userId } = app.account;
+  const tournamentId = 'sample-lodz-open';
+  const preparation = { ...EMPTY_PREPARATION, tournamentId, checkedItems: ['entry'] };
+  await writeRecords(userId, {
+    tournamentPreparations: [{ ...preparation, id: getScopedId(userId, tournamentId) }],
+  });
+
+  await press('Get a pep talk');
+
+  await expectStoredRows(app, 'tournamentPreparations', [
+    { checkedItems: ['entry'], pepTalk: expect.stringMatching(FAKE_PEP_TALK) },
+  ]);
 });
 
 test('asks for AI consent before the first pep talk', async () => {

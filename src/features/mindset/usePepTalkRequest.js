@@ -30,7 +30,8 @@ export function usePepTalkRequest(tournamentId) {
     setIsGenerating(true);
     try {
       // The server reads the saved tournament and the last check-in, which may be in the outbox.
-      await engine.flushOutbox();
+      // The talk is stored with the whole preparation, so the pull brings other phones' ticks first.
+      await engine.synchronize();
       const request = { tournamentId, ...getRequestLocale() };
       const { text } = await callables.call('prePep', request, { timeoutMs: TIMEOUT_MS });
       await updatePreparation(() => ({ pepTalk: text }));
