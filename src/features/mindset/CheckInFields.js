@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Field } from '../../components/Field.js';
 import { FieldError } from '../../components/FieldError.js';
@@ -9,9 +9,13 @@ import { playHaptic } from '../../services/haptics.js';
 
 import { MoodPicker } from './MoodPicker.js';
 
+const EMPTY_NOTE_HEIGHT = 50;
+
 /** The score, mood and note of a check-in. With `action`, the note shrinks to sit beside it. */
 export function CheckInFields({ hint, values, getError, onChange, action }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const emptyNoteStyle = [styles.emptyNote, { height: EMPTY_NOTE_HEIGHT * fontScale }];
 
   function selectValue(name, value) {
     playHaptic('selection');
@@ -38,7 +42,7 @@ export function CheckInFields({ hint, values, getError, onChange, action }) {
           error={getError('note')}
           onChangeText={(note) => onChange('note', note)}
           style={styles.note}
-          inputStyle={action && values.note === '' && styles.emptyNote}
+          inputStyle={action && values.note === '' && emptyNoteStyle}
         />
         {action}
       </Row>
@@ -48,5 +52,5 @@ export function CheckInFields({ hint, values, getError, onChange, action }) {
 
 const styles = StyleSheet.create({
   note: { flexGrow: 1, flexBasis: 140 },
-  emptyNote: { minHeight: 50, height: 50, paddingTop: 15 },
+  emptyNote: { minHeight: EMPTY_NOTE_HEIGHT, paddingTop: 15 },
 });

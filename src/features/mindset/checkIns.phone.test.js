@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { readRows } from '../../../dev/emulatorAdmin.js';
 import { renderHome } from '../../../test/support/renderApp.js';
@@ -52,6 +53,14 @@ test('asks for a mood before saving', async () => {
   await press('Save');
 
   expect(await screen.findByText('Pick the mood that fits best.')).toBeOnTheScreen();
+});
+
+test('the empty note grows with the text size', async () => {
+  await openMindset();
+
+  const { fontScale } = Dimensions.get('window');
+  expect(fontScale).toBeGreaterThan(1);
+  expect(await screen.findByLabelText('Note')).toHaveStyle({ height: 50 * fontScale });
 });
 
 test('keeps a half-typed note after leaving the tab and restarting', async () => {
