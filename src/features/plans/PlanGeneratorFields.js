@@ -26,7 +26,7 @@ function FieldHeading({ title, hint }) {
   return (
     <Column gap="none">
       <Text variant="strong">{title}</Text>
-      <Text variant="caption" color="textSecondary" aria-live="polite">
+      <Text variant="caption" color="textSecondary" accessibilityLiveRegion="polite">
         {hint}
       </Text>
     </Column>

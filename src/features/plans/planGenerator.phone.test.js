@@ -61,6 +61,12 @@ describe('the generator', () => {
     expect(screen.getByText('45 min a session, from your 3 h a week.')).toBeOnTheScreen();
   });
 
+  test('marks a card’s hint as a live region', async () => {
+    await openGenerator();
+
+    expect(screen.getByText('Choose one or more.')).toHaveProp('accessibilityLiveRegion', 'polite');
+  });
+
   test('caps the length at the target date', async () => {
     await openGenerator();
     await press(/^Target date/);
