@@ -6,7 +6,7 @@ import { Row } from '../../components/Layout.js';
 /** Two Buttons side by side, given their props. They stack when their labels do not fit. */
 export function ButtonPair({ secondary, primary }) {
   return (
-    <Row align="stretch" shouldWrap>
+    <Row align="center" shouldWrap>
       <Button variant="secondary" style={styles.button} {...secondary} />
       <Button style={styles.button} {...primary} />
     </Row>

@@ -29,7 +29,7 @@ function RunControls({ timer, isPaused, remainingSeconds }) {
       <Text role="timer" color="textSecondary" isCentered style={styles.timeLeft}>
         {t('mindset.breathing.timeLeft', { time: formatClock(remainingSeconds) })}
       </Text>
-      <Row align="stretch" shouldWrap>
+      <Row align="center" shouldWrap>
         {isPaused && (
           <Button
             variant="secondary"

@@ -31,7 +31,7 @@ export function SessionActions({ session, state, actions }) {
           onPress={() => actions.moveSession(session)}
         />
       )}
-      <Row align="stretch">
+      <Row align="center">
         <Button
           variant="secondary"
           label={t('plans.detail.skip')}
