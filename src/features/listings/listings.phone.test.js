@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { BackHandler } from 'react-native';
 
 import { pickStartDateNextMonth } from '../../../test/support/listingActions.js';
 import {
@@ -229,6 +230,17 @@ describe('the import', () => {
 
     expect(await screen.findByText('Row 3')).toBeOnTheScreen();
     expect(screen.getByText(/^Start date: “31\/06\/2090” isn’t a date/)).toBeOnTheScreen();
+  });
+
+  test('system back returns from the preview to the text', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openMyListings();
+    await previewRows(SEASON);
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(screen.getByLabelText('Rows').props.value).toBe(SEASON);
   });
 
   test('keeps the text for fixing after saving only the valid rows', async () => {

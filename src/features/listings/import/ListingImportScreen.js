@@ -23,7 +23,8 @@ export function ListingImportScreen({ navigation }) {
   const [text, setText] = useState('');
   const [isPreviewing, setIsPreviewing] = useState(false);
   const hasText = text.trim() !== '';
-  const allowLeaving = useDiscardGuard(hasText);
+  const closePreview = () => setIsPreviewing(false);
+  const allowLeaving = useDiscardGuard(hasText, { onBack: isPreviewing ? closePreview : null });
 
   const pasteRows = useToastAction(async () => {
     const clipboardText = await Clipboard.getStringAsync();
@@ -53,9 +54,7 @@ export function ListingImportScreen({ navigation }) {
   }
 
   if (isPreviewing) {
-    return (
-      <ImportPreview text={text} onEdit={() => setIsPreviewing(false)} onSaved={finishImport} />
-    );
+    return <ImportPreview text={text} onEdit={closePreview} onSaved={finishImport} />;
   }
   const footer = (
     <Button
