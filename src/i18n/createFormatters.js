@@ -19,10 +19,14 @@ const DATE_PATTERNS = {
   monthYear: 'LLLL yyyy',
 };
 
+const DATE_PATTERN_OVERRIDES = { en: {}, pl: { weekdayLong: 'EEEE, d MMMM' } };
+
 export function createFormatters({ t, language, today }) {
+  const datePatterns = { ...DATE_PATTERNS, ...DATE_PATTERN_OVERRIDES[language] };
+
   /** `style` is a key of DATE_PATTERNS. */
   function formatDate(date, style) {
-    const text = format(parseCalendarDate(date), DATE_PATTERNS[style], {
+    const text = format(parseCalendarDate(date), datePatterns[style], {
       locale: DATE_LOCALES[language],
     });
     // Polish names of months and weekdays are lower case, except at the start of a label.

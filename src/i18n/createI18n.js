@@ -16,5 +16,7 @@ export function createI18n(language) {
     // React renders strings as text, so HTML escaping would show entities.
     interpolation: { escapeValue: false },
   });
+  // "{{date, lowercase}}" puts a capitalised Polish date label inside a sentence.
+  i18n.services.formatter.add('lowercase', (text) => text.toLowerCase());
   return i18n;
 }

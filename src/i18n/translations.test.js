@@ -22,7 +22,7 @@ function listBaseKeys(language) {
 
 function listPlaceholders(language) {
   const pairs = [...strings[language]].flatMap(([key, text]) =>
-    (text.match(/{{\w+}}/g) ?? []).map(
+    (text.match(/{{\w+/g) ?? []).map(
       (placeholder) => `${key.replace(PLURAL_SUFFIX, '')} ${placeholder}`,
     ),
   );

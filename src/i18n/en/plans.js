@@ -149,7 +149,8 @@ export const plans = {
     'active-plan-changed': 'Your active plan changed on another phone. Please save again.',
     'saved-not-pulled':
       'Your plan is saved, but hasn’t reached this phone. Save again to fetch it.',
-    'no-free-day': 'No free day fits your weekly hours. Play it now, or skip a session.',
-    'over-weekly-cap': 'That would take you over your weekly hours. Skip another session first.',
+    'no-free-day': 'No free day fits your weekly table time. Play it now, or skip a session.',
+    'over-weekly-cap':
+      'That would take you over your weekly table time. Skip another session first.',
   },
 };

@@ -28,7 +28,7 @@ export const progress = {
   showFewerDrills: 'Show fewer',
   thisWeek: 'This week',
   ofWeeklyBudget: 'of {{budget}}',
-  weeklyBudget: 'Your weekly target',
+  weeklyBudget: 'Your weekly table time',
   weekStreak_one: '{{count}} week running',
   weekStreak_other: '{{count}} weeks running',
   describeWeek: 'Week of {{date}}: {{time}}.',

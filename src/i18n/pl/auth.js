@@ -27,7 +27,7 @@ export const auth = {
   sendLink: 'Wyślij link',
   checkInbox: 'Sprawdź pocztę',
   resetSent:
-    'Jeśli adres {{email}} ma konto, link jest już w drodze. Ustaw nowe hasło i zaloguj się.',
+    'Jeśli istnieje konto z adresem {{email}}, link jest już w drodze. Ustaw nowe hasło i zaloguj się.',
   backToSignIn: 'Wróć do logowania',
   requestCode: 'Wyślij mi kod logowania',
   code: 'Kod logowania',
@@ -56,7 +56,7 @@ export const auth = {
   failures: {
     'wrong-password': 'Błędny e-mail lub hasło.',
     'invalid-email': 'To nie wygląda na adres e-mail.',
-    'email-in-use': 'Ten adres ma już konto.',
+    'email-in-use': 'Konto z tym adresem już istnieje.',
     'email-unchanged': 'To już jest Twój adres.',
     'weak-password': 'Wybierz dłuższe hasło, trudniejsze do odgadnięcia.',
     'too-many-attempts': 'Zbyt wiele prób. Odczekaj kilka minut i spróbuj ponownie.',

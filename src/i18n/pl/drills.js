@@ -78,7 +78,7 @@ export const drills = {
     name: 'Nazwa',
     description: 'Ustawienie i notatki (opcjonalnie)',
     descriptionPlaceholder: 'Gdzie stoją bile i co liczy się jako udana próba',
-    category: 'Umiejętność',
+    category: 'Element gry',
     targetAttempts: 'Liczba prób w serii',
     diagram: 'Schemat (opcjonalnie)',
     addDiagram: 'Ustaw bile',
@@ -107,6 +107,6 @@ export const drills = {
   },
   issues: {
     name: { non_empty: 'Nadaj ćwiczeniu nazwę.' },
-    category: { picklist: 'Wybierz umiejętność, którą trenuje.' },
+    category: { picklist: 'Wybierz element gry, który trenuje to ćwiczenie.' },
   },
 };

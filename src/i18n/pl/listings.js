@@ -76,7 +76,7 @@ export const listings = {
     venue: 'Miejsce',
     startDate: 'Data rozpoczęcia',
     endDate: 'Data zakończenia',
-    format: 'Format',
+    format: 'System gry',
     level: 'Poziom',
     entryFeeText: 'Wpisowe',
     infoUrl: 'Link',

@@ -4,7 +4,7 @@ export const mindset = {
     nervous: 'Nerwy',
     focused: 'Skupienie',
     tired: 'Zmęczenie',
-    flat: 'Apatia',
+    flat: 'Bez energii',
   },
   checkIn: {
     question: 'Jak pewnie się czujesz?',
@@ -59,7 +59,11 @@ export const mindset = {
         instruction: 'Wdech nosem, wydech ustami.',
       },
     },
-    phases: { inhale: 'Wdech {{seconds}}', hold: 'Stop {{seconds}}', exhale: 'Wydech {{seconds}}' },
+    phases: {
+      inhale: 'Wdech {{seconds}}',
+      hold: 'Wstrzymaj {{seconds}}',
+      exhale: 'Wydech {{seconds}}',
+    },
     cues: {
       inhale: 'Wdech',
       hold: 'Wstrzymaj',

@@ -24,7 +24,7 @@ export const plans = {
     filter: 'Pokaż plany',
     filters: { active: 'Aktywny', completed: 'Ukończone', archived: 'Archiwum' },
     dayOf: 'Dzień {{day}} z {{total}}',
-    sessions: 'treningi',
+    sessions: 'treningów',
     sessionsDone: 'zrobione treningi: {{done}} z {{total}}',
     justCompleted: 'Ostatni plan · zobacz wyniki',
     showOlder: 'Pokaż starsze plany',
@@ -103,7 +103,7 @@ export const plans = {
     successRate: 'skuteczność {{rate}}',
     restMessage: 'Przerwa od stołu pomaga utrwalić trening.',
     targetMessage: 'Praca wykonana. Zaufaj swojej rutynie.',
-    nextSession: 'Następny trening: {{date}}',
+    nextSession: 'Następny trening: {{date, lowercase}}',
     start: 'Zacznij trening',
     skip: 'Pomiń',
     undoSkip: 'Cofnij pominięcie',
@@ -152,7 +152,7 @@ export const plans = {
     'active-plan-changed': 'Aktywny plan zmienił się na innym telefonie. Zapisz ponownie.',
     'saved-not-pulled': 'Plan jest zapisany, ale nie dotarł na ten telefon. Zapisz ponownie.',
     'no-free-day':
-      'Żaden wolny dzień nie mieści się w limicie godzin. Zagraj teraz albo coś pomiń.',
-    'over-weekly-cap': 'To przekroczyłoby tygodniowy limit godzin. Najpierw pomiń inny trening.',
+      'Żaden wolny dzień nie mieści się w tygodniowym czasie przy stole. Zagraj teraz albo coś pomiń.',
+    'over-weekly-cap': 'To przekroczyłoby tygodniowy czas przy stole. Najpierw pomiń inny trening.',
   },
 };

@@ -61,7 +61,7 @@ export const sessions = {
     createHint: 'Trafi do Moich ćwiczeń',
     noMatches: 'Brak pasujących ćwiczeń. Wpisz inne słowo albo utwórz własne.',
     newTitle: 'Nowe ćwiczenie',
-    newHint: 'Opis i układ bil dodasz później w Moich ćwiczeniach.',
+    newHint: 'Opis i schemat dodasz później w Moich ćwiczeniach.',
     add: 'Dodaj do treningu',
   },
   draft: {

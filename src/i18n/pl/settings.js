@@ -17,7 +17,7 @@ export const settings = {
     current: 'Tym adresem się logujesz',
     newEmail: 'Nowy e-mail',
     hint: 'Wyślemy tam link. Dopóki go nie otworzysz, nic się nie zmieni.',
-    sent: 'Otwórz link wysłany na adres {{email}}, a potem zaloguj się ponownie tym adresem. Jeśli link nie dotrze, ten adres może już mieć konto.',
+    sent: 'Otwórz link wysłany na adres {{email}}, a potem zaloguj się ponownie tym adresem. Jeśli link nie dotrze, konto z tym adresem może już istnieć.',
   },
   password: {
     change: 'Zmień hasło',
@@ -40,7 +40,7 @@ export const settings = {
     pending_few: '{{count}} zmiany czekają na wysłanie',
     pending_many: '{{count}} zmian czeka na wysłanie',
     failed: 'Synchronizacja nie działa',
-    lastSynced: 'Sprawdzono: {{day}}, {{time}}',
+    lastSynced: 'Sprawdzono: {{day, lowercase}}, {{time}}',
     offlineHint: 'Wznowimy, gdy wróci internet',
     retryHint: 'Treningi są bezpieczne, a my próbujemy dalej',
     now: 'Synchronizuj teraz',
@@ -109,7 +109,7 @@ export const settings = {
     sections: {
       content: {
         title: 'Ćwiczenia i tłumaczenie',
-        text: 'Ćwiczenia, ich diagramy i polskie teksty napisał model AI. Nie sprawdził ich zawodowy trener ani tłumacz.',
+        text: 'Ćwiczenia, ich schematy i polskie teksty napisał model AI. Nie sprawdził ich zawodowy trener ani tłumacz.',
       },
       towns: {
         title: 'Miejscowości',

@@ -6,7 +6,7 @@ export const tournaments = {
   search: {
     label: 'Szukaj turniejów',
     placeholder: 'Nazwa, miasto lub klub',
-    inCity: 'Na miejscu: {{city}}',
+    inCity: 'W Twoim mieście: {{city}}',
     elsewhere: 'W innych miastach',
     upcoming: 'Nadchodzące',
     emptyTitle: 'Brak pasujących turniejów',
@@ -86,7 +86,7 @@ export const tournaments = {
     daysToPrepare_one: '{{count}} dzień na przygotowania',
     daysToPrepare_few: '{{count}} dni na przygotowania',
     daysToPrepare_many: '{{count}} dni na przygotowania',
-    prepare: 'Przygotuj się do meczu',
+    prepare: 'Przygotuj się do turnieju',
     missingTitle: 'Ogłoszenie nieaktualne',
     missingMessage: 'Ten turniej został wycofany lub usunięty.',
   },
