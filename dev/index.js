@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview.css';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';

@@ -14,7 +14,8 @@ export function toCalendarDate(instant) {
 
 /** Returns local midnight at the start of `date`. */
 export function parseCalendarDate(date) {
-  return parseISO(date);
+  // parseISO gives the same result, but a calendar screen calls this hundreds of times.
+  return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8)));
 }
 
 export function getToday() {
@@ -26,17 +27,17 @@ export function isCalendarDate(value) {
 }
 
 export function addCalendarDays(date, dayCount) {
-  return toCalendarDate(addDays(parseISO(date), dayCount));
+  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
 }
 
 /** Returns the signed number of days from `startDate` to `endDate`. */
 export function countDaysBetween(startDate, endDate) {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
 }
 
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStart(date) {
-  return toCalendarDate(startOfISOWeek(parseISO(date)));
+  return toCalendarDate(startOfISOWeek(parseCalendarDate(date)));
 }
 
 export function listCalendarDates(startDate, dayCount) {

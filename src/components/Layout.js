@@ -1,14 +1,38 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { createStyleScale } from '../theme/createStyleScale.js';
 import { spacing } from '../theme/tokens.js';
 
-/** `gap` is a key of `spacing` or "none". `isFlexible` fills the parent's free space. */
-export function Column({ gap = 'md', align, justify, isFlexible, style, ...props }) {
-  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, isFlexible && { flex: 1 }, style]} {...props} />;
+function renderBox(directionStyle, { gap, align, justify, isFlexible, style, ...props }) {
+  const layout = [gapStyles[gap], alignStyles[align], justifyStyles[justify]];
+  return <View style={[directionStyle, layout, isFlexible && styles.flexible, style]} {...props} />;
 }
 
-export function Row({ gap = 'sm', align = 'center', shouldWrap, style, ...props }) {
-  const layout = { flexDirection: 'row', flexWrap: shouldWrap ? 'wrap' : 'nowrap' };
-  return <Column gap={gap} align={align} style={[layout, style]} {...props} />;
+/** `gap` is a key of `spacing` or "none". `isFlexible` fills the parent's free space. */
+export function Column({ gap = 'md', ...props }) {
+  return renderBox(null, { gap, ...props });
 }
+
+export function Row({ gap = 'sm', align = 'center', shouldWrap, ...props }) {
+  return renderBox(shouldWrap ? styles.wrappingRow : styles.row, { gap, align, ...props });
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap' },
+  flexible: { flex: 1 },
+});
+const gapStyles = createStyleScale(spacing, (gap) => ({ gap }));
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+const justifyStyles = StyleSheet.create({
+  'flex-end': { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center' },
+  'space-around': { justifyContent: 'space-around' },
+  'space-between': { justifyContent: 'space-between' },
+});

@@ -1,5 +1,6 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
+import { createStyleScale } from '../theme/createStyleScale.js';
 import { colors, fonts, typography } from '../theme/tokens.js';
 
 // Titles and large numbers are already large, so they scale less than body text.
@@ -12,13 +13,12 @@ export function Text({ variant = 'body', color = 'textPrimary', isCentered, styl
   return (
     <NativeText
       maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_SCALE : MAX_TEXT_SCALE}
-      style={[
-        typography[variant],
-        { color: colors[color], flexShrink: 1 },
-        isCentered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[variantStyles[variant], colorStyles[color], isCentered && styles.centered, style]}
       {...props}
     />
   );
 }
+
+const variantStyles = createStyleScale(typography, (font) => ({ ...font, flexShrink: 1 }));
+const colorStyles = createStyleScale(colors, (color) => ({ color }));
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

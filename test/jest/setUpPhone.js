@@ -19,7 +19,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// FlashList's own jestSetup is broken in 2.0.2. These sizes make it render a tall list's rows.
+// Like FlashList's own jestSetup, with a viewport tall enough to render a test's rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measure = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {

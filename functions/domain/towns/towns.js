@@ -22,12 +22,14 @@ const ALIASES = new Map([
 
 let townIndex = null;
 
-// Built on first use, to keep 2,000 normalizations out of the app's launch.
+// Built on first use, to keep it out of the app's launch.
 function getTownIndex() {
   if (!townIndex) {
-    const entries = TOWN_ROWS.split(';').map((row) => {
-      const [name, country, latitude, longitude] = row.split(',');
-      const key = normalizeSearchText(name);
+    const rows = TOWN_ROWS.split(';').map((row) => row.split(','));
+    // One call for every name is several times faster than a call for each.
+    const mainKeys = normalizeSearchText(rows.map(([name]) => name).join(';')).split(';');
+    const entries = rows.map(([name, country, latitude, longitude], index) => {
+      const key = mainKeys[index];
       const town = { name, country, latitude: Number(latitude), longitude: Number(longitude) };
       return { town, keys: [key, ...(ALIASES.get(key) ?? [])] };
     });
