@@ -1,9 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useFormat } from '../i18n/useFormat.js';
+import { useTranslation } from '../i18n/useTranslation.js';
 
 import { Button } from './Button.js';
 import { DatePicker } from './DatePicker.js';

@@ -3,11 +3,11 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useToday } from '../hooks/useToday.js';
 import { useFormat } from '../i18n/useFormat.js';
+import { useTranslation } from '../i18n/useTranslation.js';
 
 import { CalendarGrid } from './CalendarGrid.js';
 import { DayCircle } from './DayCircle.js';

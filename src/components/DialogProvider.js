@@ -1,6 +1,7 @@
 import { createContext, useContext, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+
+import { useTranslation } from '../i18n/useTranslation.js';
 
 import { Button } from './Button.js';
 import { ListRow } from './ListRow.js';

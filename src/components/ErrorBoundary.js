@@ -1,5 +1,6 @@
 import { Component } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '../i18n/useTranslation.js';
 
 import { ErrorState } from './ErrorState.js';
 import { ScreenBackground } from './ScreenBackground.js';

@@ -1,7 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '../i18n/useTranslation.js';
 
 import { EmptyState } from './EmptyState.js';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
+import { useTranslation } from '../i18n/useTranslation.js';
 import { createBrandMarkSvg } from '../theme/brandMark.js';
 import { fonts } from '../theme/tokens.js';
 

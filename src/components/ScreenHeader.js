@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '../i18n/useTranslation.js';
 import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
 
 import { IconButton } from './IconButton.js';

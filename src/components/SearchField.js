@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '../i18n/useTranslation.js';
 
 import { Field } from './Field.js';
 import { IconButton } from './IconButton.js';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '../i18n/useTranslation.js';
 import { colors, radii, spacing } from '../theme/tokens.js';
 
 import { Text } from './Text.js';

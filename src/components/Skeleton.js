@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 
 import { useIsMotionReduced } from '../hooks/useIsMotionReduced.js';
+import { useTranslation } from '../i18n/useTranslation.js';
 import { colors, radii, spacing } from '../theme/tokens.js';
 
 const PULSE_DURATION_MS = 700;

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { useTranslation } from '../i18n/useTranslation.js';
 import { colors, MIN_TOUCH_SIZE } from '../theme/tokens.js';
 
 /** As wide as an IconButton, which it can replace while that button's action runs. */

@@ -1,8 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
+import { useTranslation } from '../i18n/useTranslation.js';
 import { colors, fonts, MIN_TOUCH_SIZE } from '../theme/tokens.js';
 
 import { FieldFrame } from './Field.js';

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '../i18n/useTranslation.js';
 
 import { useDialog } from './DialogProvider.js';
 

@@ -1,11 +1,11 @@
 import { LANGUAGES } from '@baulkline/domain';
 import { useLocales } from 'expo-localization';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 
 import { useServices } from '../services/ServicesContext.js';
 
-import { createI18n } from './createI18n.js';
+import { createTranslator } from './createTranslator.js';
+import { TranslationContext } from './useTranslation.js';
 
 export const LANGUAGE_KEY = 'baulkline/language';
 
@@ -17,7 +17,7 @@ export function LanguageProvider({ children }) {
   const [preference, setPreference] = useState(null);
   const phoneLanguages = useLocales().map((locale) => locale.languageCode);
   const language = [preference, ...phoneLanguages].find((code) => LANGUAGES.includes(code)) ?? 'en';
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const translator = useMemo(() => createTranslator(language), [language]);
 
   useEffect(() => {
     storage
@@ -33,7 +33,7 @@ export function LanguageProvider({ children }) {
 
   return (
     <LanguagePreferenceContext value={[preference, savePreference]}>
-      <I18nextProvider i18n={i18n}>{preference && children}</I18nextProvider>
+      <TranslationContext value={translator}>{preference && children}</TranslationContext>
     </LanguagePreferenceContext>
   );
 }

@@ -1,8 +1,8 @@
 import { createFormatters } from './createFormatters.js';
-import { createI18n } from './createI18n.js';
+import { createTranslator } from './createTranslator.js';
 
-function createTranslator(language) {
-  const { t } = createI18n(language);
+function createTestFormatters(language) {
+  const { t } = createTranslator(language);
   return { t, ...createFormatters({ t, language, today: '2026-06-01' }) };
 }
 
@@ -10,11 +10,11 @@ test.each([
   ['en', 'Monday 1 June'],
   ['pl', 'Poniedziałek, 1 czerwca'],
 ])('weekdayLong in %s is "%s"', (language, expected) => {
-  expect(createTranslator(language).formatDate('2026-06-01', 'weekdayLong')).toBe(expected);
+  expect(createTestFormatters(language).formatDate('2026-06-01', 'weekdayLong')).toBe(expected);
 });
 
 test('a Polish relative date is lower case after a colon', () => {
-  const { t, formatRelativeDate } = createTranslator('pl');
+  const { t, formatRelativeDate } = createTestFormatters('pl');
 
   const text = t('plans.detail.nextSession', { date: formatRelativeDate('2026-06-02') });
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { getFailureReason } from '../services/failures.js';
+
+import { useTranslation } from './useTranslation.js';
 
 /**
  * Returns a function from an error (or a reason) to the player's words: the string at

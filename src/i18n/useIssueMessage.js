@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from './useTranslation.js';
 
 /**
  * Returns a function from a valibot issue to the player's words: the string at

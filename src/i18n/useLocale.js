@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from './useTranslation.js';
 
 export function useLanguage() {
-  return useTranslation().i18n.language;
+  return useTranslation().language;
 }
 
 /** Returns a function that gives the `{ language, timeZone }` of a callable's request. */

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +5,7 @@ import { Icon } from '../components/Icon.js';
 import { Text } from '../components/Text.js';
 import { Touchable } from '../components/Touchable.js';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
+import { useTranslation } from '../i18n/useTranslation.js';
 import { colors, fonts, MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
 
 export function TabBar({ tabs, state, navigation }) {

@@ -1,5 +1,5 @@
 // Two phones run the real store, engine and remote against the emulator and its rules.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readRows } from '../../dev/emulatorAdmin.js';
 import { createMemoryStorage } from '../../test/fakes/createMemoryStorage.js';

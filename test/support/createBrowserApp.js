@@ -1,10 +1,10 @@
-import { createI18n } from '../../src/i18n/createI18n.js';
+import { createTranslator } from '../../src/i18n/createTranslator.js';
 
 import { createTestAccount } from './createTestAccount.js';
 
 /** What a player does in the browser preview. `t` gives the app's strings in `language`. */
 export function createBrowserApp(page, language) {
-  const { t } = createI18n(language);
+  const { t } = createTranslator(language);
   const getControl = (name, role = 'button') =>
     page.getByRole(role, { name, exact: true }).filter({ visible: true });
   const press = (name, role) => getControl(name, role).last().click();

@@ -1,10 +1,10 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 const DETAIL_ICONS = { sent: ChartLine, notSent: EyeOff, accuracy: Sparkles };
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDialog } from '../../components/DialogProvider.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 import { useUpdateOnlineProfile } from '../../sync/useUpdateOnlineProfile.js';
 

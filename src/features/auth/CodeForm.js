@@ -6,7 +6,6 @@ import {
 } from '@baulkline/domain';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner.js';
@@ -16,6 +15,7 @@ import { FieldError } from '../../components/FieldError.js';
 import { Text } from '../../components/Text.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { fonts, spacing } from '../../theme/tokens.js';
 
 import { ResendButton } from './ResendButton.js';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Field } from '../../components/Field.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 export function EmailField(props) {
   const { t } = useTranslation();

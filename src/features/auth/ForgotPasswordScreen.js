@@ -1,12 +1,12 @@
 import { emailFormSchema } from '@baulkline/domain';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { FieldError } from '../../components/FieldError.js';
 import { Screen } from '../../components/Screen.js';
 import { useLanguage } from '../../i18n/useLocale.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useServices } from '../../services/ServicesContext.js';
 
 import { EmailField } from './EmailField.js';

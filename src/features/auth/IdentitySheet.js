@@ -1,6 +1,5 @@
 import { passwordFormSchema } from '@baulkline/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { FieldError } from '../../components/FieldError.js';
@@ -8,6 +7,7 @@ import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useServices } from '../../services/ServicesContext.js';
 
 import { CodeForm } from './CodeForm.js';

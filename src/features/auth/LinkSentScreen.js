@@ -1,9 +1,9 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** What a form shows after it has e-mailed a link. */
 export function LinkSentScreen({ message, closeLabel, onClose }) {

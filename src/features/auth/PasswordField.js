@@ -1,10 +1,10 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../components/Field.js';
 import { IconButton } from '../../components/IconButton.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 export function PasswordField(props) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 
 /** A countdown until `resendAtMs`, and then a Button. Give it that value as its `key` too. */

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Screen } from '../../components/Screen.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useServices } from '../../services/ServicesContext.js';
 
 import { CodeForm } from './CodeForm.js';

@@ -1,6 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner.js';
@@ -11,6 +10,7 @@ import { Logo } from '../../components/Logo.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { spacing } from '../../theme/tokens.js';
 

@@ -1,11 +1,11 @@
 import { MIN_PASSWORD_LENGTH, signUpSchema } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { FieldError } from '../../components/FieldError.js';
 import { Screen } from '../../components/Screen.js';
 import { useToast } from '../../components/ToastProvider.js';
 import { useLanguage } from '../../i18n/useLocale.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useServices } from '../../services/ServicesContext.js';
 
 import { CredentialFields } from './CredentialFields.js';

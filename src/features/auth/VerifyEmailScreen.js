@@ -1,7 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner, OfflineBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
@@ -12,6 +11,7 @@ import { useToast } from '../../components/ToastProvider.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
 import { useLanguage } from '../../i18n/useLocale.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useServices } from '../../services/ServicesContext.js';
 
 import { ResendButton } from './ResendButton.js';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDialog } from '../../components/DialogProvider.js';
 import { useToastAction } from '../../components/useToastAction.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { withTimeout } from '../../services/withTimeout.js';
 import { useSync } from '../../sync/SyncProvider.js';
 

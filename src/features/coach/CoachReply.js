@@ -3,7 +3,6 @@ import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Ball } from '../../components/Ball.js';
@@ -12,6 +11,7 @@ import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useToast } from '../../components/ToastProvider.js';
 import { useToastAction } from '../../components/useToastAction.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 import { useReportAiContent } from '../ai/useReportAiContent.js';
 

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 import { TabScreen } from '../home/TabScreen.js';
 

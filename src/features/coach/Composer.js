@@ -1,6 +1,5 @@
 import { MAX_COACH_MESSAGE_LENGTH } from '@baulkline/domain';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AccentFill } from '../../components/AccentFill.js';
@@ -8,6 +7,7 @@ import { Field } from '../../components/Field.js';
 import { Icon } from '../../components/Icon.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { colors, MIN_TOUCH_SIZE } from '../../theme/tokens.js';
 
 import { useQuestionDraft } from './useQuestionDraft.js';

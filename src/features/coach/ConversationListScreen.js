@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState.js';
 import { listContentStyle, renderRefreshControl, Screen } from '../../components/Screen.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 
 import { loadNextPage, PagingStatus } from './PagingStatus.js';

@@ -1,12 +1,12 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '../../components/Banner.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { Composer } from './Composer.js';
 import { MessageAllowance } from './MessageAllowance.js';

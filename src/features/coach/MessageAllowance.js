@@ -1,11 +1,11 @@
 import { DAILY_AI_LIMITS, toCalendarDate } from '@baulkline/domain';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner.js';
 import { Text } from '../../components/Text.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { useMessageAllowance } from './useMessageAllowance.js';
 

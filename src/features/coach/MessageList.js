@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { colors, spacing } from '../../theme/tokens.js';
 
 import { CoachReply, StreamingReply } from './CoachReply.js';

@@ -1,6 +1,5 @@
 import { COACH_TOPICS } from '@baulkline/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '../../components/Banner.js';
 import { Card } from '../../components/Card.js';
@@ -8,6 +7,7 @@ import { Chip } from '../../components/Chip.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { Composer } from './Composer.js';
 import { MessageAllowance } from './MessageAllowance.js';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner.js';
 import { Spinner } from '../../components/Spinner.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 
 /** Does nothing during a fetch or after a failure, where PagingStatus offers the retry. */

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ErrorState } from '../../components/ErrorState.js';
 import { listContentStyle } from '../../components/Screen.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { getFailureReason } from '../../services/failures.js';
 
 /** Stands for a list with no rows: its loading state, its failure, or else `children`. */

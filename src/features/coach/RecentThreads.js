@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
@@ -8,6 +7,7 @@ import { SectionTitle } from '../../components/SectionTitle.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { ThreadRow } from './ThreadRow.js';
 

@@ -1,11 +1,11 @@
 import { parseCoachReply } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { DrillRow } from '../drills/DrillRow.js';
 import { useGetDrill } from '../drills/useDrills.js';
 

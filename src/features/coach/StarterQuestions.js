@@ -2,13 +2,13 @@ import { listStarterQuestions } from '@baulkline/domain';
 import Brain from 'lucide-react-native/icons/brain';
 import Target from 'lucide-react-native/icons/target';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 
 import { TOPIC_ICONS } from './topicIcons.js';

@@ -1,10 +1,10 @@
 import { toCalendarDate } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow.js';
 import { Tag } from '../../components/Tag.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { TOPIC_ICONS } from './topicIcons.js';
 import { useSendingMessageId } from './useReplyStreams.js';

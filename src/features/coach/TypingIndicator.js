@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Easing, StyleSheet } from 'react-native';
 
 import { Row } from '../../components/Layout.js';
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { colors } from '../../theme/tokens.js';
 
 const CYCLE_DURATION_MS = 1200;

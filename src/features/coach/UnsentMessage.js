@@ -1,12 +1,12 @@
 import { INJURY_NOTICES, isAboutInjury } from '@baulkline/domain';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
 import { useLanguage } from '../../i18n/useLocale.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { InjuryNotice } from './InjuryNotice.js';
 import { QuestionBubble } from './QuestionBubble.js';

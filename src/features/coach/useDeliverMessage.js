@@ -1,15 +1,16 @@
 import { summarizePlanForCoach } from '@baulkline/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { useToday } from '../../hooks/useToday.js';
 import { useGetRequestLocale } from '../../i18n/useLocale.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { getFailureReason } from '../../services/failures.js';
 import { playHaptic } from '../../services/haptics.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useProfile } from '../../sync/useRecords.js';
+import { pullWithdrawnConsent } from '../ai/pullWithdrawnConsent.js';
 import { useActivePlan } from '../plans/usePlans.js';
 
 import { cacheExchange, USAGE_KEY } from './coachCache.js';
@@ -63,10 +64,7 @@ export function useDeliverMessage() {
       const failureReason = getFailureReason(error);
       saveUnsentMessage({ ...message, failureReason });
       playHaptic('error');
-      if (failureReason === 'consent-required') {
-        // Another phone withdrew the consent. With the current profile, a retry asks for it.
-        engine.pullChanges(['profiles']);
-      }
+      pullWithdrawnConsent(engine, error);
     } finally {
       endReplyStream(threadId);
       queryClient.invalidateQueries({ queryKey: USAGE_KEY });

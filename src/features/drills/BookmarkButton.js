@@ -1,8 +1,8 @@
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { useLibraryActions } from './useLibraryActions.js';
 

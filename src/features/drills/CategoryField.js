@@ -1,8 +1,8 @@
 import { CATEGORIES } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '../../components/Chip.js';
 import { FieldFrame } from '../../components/Field.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** Edits the `category` value of a `useForm` form. */
 export function CategoryField({ form, hint }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '../../components/DialogProvider.js';
 import { IconButton } from '../../components/IconButton.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { useLibraryActions } from './useLibraryActions.js';
 

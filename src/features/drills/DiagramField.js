@@ -1,7 +1,6 @@
 import { parseBalls, serializeBalls } from '@baulkline/domain';
 import Move from 'lucide-react-native/icons/move';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button.js';
@@ -11,6 +10,7 @@ import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
 import { TableDiagram } from '../../components/TableDiagram.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { BallEditor } from './editor/BallEditor.js';
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Row } from '../../components/Layout.js';
 import { SHOT_COLORS, ZONE_OPACITY } from '../../components/table/TableShot.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 const LINE_SYMBOLS = {
   cueBallPath: 'M1 7H19',

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { BookmarkButton } from './BookmarkButton.js';
 import { DrillList } from './DrillList.js';

@@ -1,7 +1,6 @@
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -12,6 +11,7 @@ import { Screen } from '../../components/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { StatTiles } from '../progress/StatTiles.js';
 
 import { BookmarkButton } from './BookmarkButton.js';

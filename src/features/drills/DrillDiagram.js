@@ -1,12 +1,12 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '../../components/IconBadge.js';
 import { Column } from '../../components/Layout.js';
 import { TableDiagram } from '../../components/TableDiagram.js';
 import { Touchable } from '../../components/Touchable.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 
 import { describeBalls } from './describeDrill.js';

@@ -1,12 +1,12 @@
 import { CATEGORIES, LEVELS } from '@baulkline/domain';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup } from '../../components/Chip.js';
 import { useDialog } from '../../components/DialogProvider.js';
 import { Column } from '../../components/Layout.js';
 import { SearchField } from '../../components/SearchField.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 
 const ANY_LEVEL = 'any';

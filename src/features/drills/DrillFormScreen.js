@@ -1,5 +1,4 @@
 import { findCatalogDrill, MAX_DRILL_ATTEMPTS } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
@@ -7,6 +6,7 @@ import { Field } from '../../components/Field.js';
 import { FieldError } from '../../components/FieldError.js';
 import { Screen } from '../../components/Screen.js';
 import { Stepper } from '../../components/Stepper.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { CategoryField } from './CategoryField.js';
 import { DiagramField } from './DiagramField.js';

@@ -2,13 +2,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Column, Row } from '../../components/Layout.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 function Instruction({ icon, color, label, text }) {
   return (

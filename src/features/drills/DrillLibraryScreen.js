@@ -1,11 +1,11 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 
 import { DrillList } from './DrillList.js';

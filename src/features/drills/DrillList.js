@@ -2,13 +2,13 @@ import { CATEGORIES, filterDrills } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { SectionedList } from '../../components/SectionedList.js';
 import { useNextFrameValue } from '../../hooks/useNextFrameValue.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 
 import { summarizeDrill } from './describeDrill.js';

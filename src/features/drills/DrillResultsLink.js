@@ -2,11 +2,11 @@ import { calculateSuccessRate } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useRecords } from '../../sync/useRecords.js';
 
 /** The player's rate on a drill over all sessions. Renders nothing before the first attempt. */

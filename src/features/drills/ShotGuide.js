@@ -1,11 +1,11 @@
 import { getShotContact } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Ball } from '../../components/Ball.js';
 import { Card } from '../../components/Card.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { colors, spacing } from '../../theme/tokens.js';
 
 const BALL_SIZE = 52;

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { WindowModal } from '../../components/WindowModal.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /**
  * A full screen for an upright table, shown while mounted. It is a modal and not a route, so that

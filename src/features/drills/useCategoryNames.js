@@ -1,6 +1,7 @@
 import { CATEGORIES } from '@baulkline/domain';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** Returns each category's name in the app's language, keyed by category. */
 export function useCategoryNames() {

@@ -1,12 +1,12 @@
 import { DEFAULT_TARGET_ATTEMPTS, drillFormSchema } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/ToastProvider.js';
 import { useDiscardGuard } from '../../components/useDiscardGuard.js';
 import { useToastAction } from '../../components/useToastAction.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { createId } from '../../services/createId.js';
 import { playHaptic } from '../../services/haptics.js';
 import { useSync } from '../../sync/SyncProvider.js';

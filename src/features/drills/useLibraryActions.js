@@ -1,9 +1,9 @@
 import { createLibraryDrillFields, findCatalogDrill } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/ToastProvider.js';
 import { useToastAction } from '../../components/useToastAction.js';
 import { useLanguage } from '../../i18n/useLocale.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { playHaptic } from '../../services/haptics.js';
 import { getScopedId } from '../../sync/syncedCollections.js';
 import { useSync } from '../../sync/SyncProvider.js';

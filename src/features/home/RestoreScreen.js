@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '../../components/Button.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { Column } from '../../components/Layout.js';
@@ -7,6 +5,7 @@ import { Logo } from '../../components/Logo.js';
 import { Screen } from '../../components/Screen.js';
 import { Spinner } from '../../components/Spinner.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useSyncStatus } from '../../sync/useSyncStatus.js';
 import { useSignOut } from '../auth/useSignOut.js';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Banner } from '../../components/Banner.js';
 import { useToastAction } from '../../components/useToastAction.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useSyncProblems } from '../../sync/useSyncStatus.js';
 

@@ -1,6 +1,5 @@
 import { getPlanDayDate } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -8,6 +7,7 @@ import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 import { useActivePlan } from '../plans/usePlans.js';
 import { useDraftSummary } from '../sessions/useDraftSummary.js';

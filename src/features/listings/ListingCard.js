@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Spinner } from '../../components/Spinner.js';
 import { Touchable } from '../../components/Touchable.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 import { TournamentSummary } from '../tournaments/TournamentSummary.js';
 import { useFormatDates } from '../tournaments/useFormatDates.js';

@@ -1,10 +1,10 @@
 import { moveListingDates, TOURNAMENT_LEVELS } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '../../components/Chip.js';
 import { DateField } from '../../components/DateField.js';
 import { Field, FieldFrame } from '../../components/Field.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { CityFields } from '../onboarding/CityFields.js';
 
 export function ListingFields({ form }) {

@@ -1,7 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner, OfflineBanner } from '../../components/Banner.js';
 import { FieldError } from '../../components/FieldError.js';
@@ -10,6 +9,7 @@ import { useToast } from '../../components/ToastProvider.js';
 import { useDiscardGuard } from '../../components/useDiscardGuard.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { playHaptic } from '../../services/haptics.js';
 
 import { ButtonPair } from './ButtonPair.js';

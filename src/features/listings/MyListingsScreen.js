@@ -3,7 +3,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner, OfflineBanner } from '../../components/Banner.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -15,6 +14,7 @@ import { Skeleton } from '../../components/Skeleton.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { getFailureReason } from '../../services/failures.js';
 import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 

@@ -1,10 +1,10 @@
 import Send from 'lucide-react-native/icons/send';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { useDialog } from '../../components/DialogProvider.js';
 import { useToast } from '../../components/ToastProvider.js';
 import { useToastAction } from '../../components/useToastAction.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { useListingWrites } from './useListings.js';
 

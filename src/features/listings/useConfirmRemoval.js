@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDialog } from '../../components/DialogProvider.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** Returns `confirmRemoval(actionName, listing)`, for the action "withdraw" or "delete". */
 export function useConfirmRemoval() {

@@ -5,11 +5,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '../../components/DialogProvider.js';
 import { useToast } from '../../components/ToastProvider.js';
 import { useToastAction } from '../../components/useToastAction.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { assertNotFinished } from './assertNotFinished.js';
 import { useConfirmRemoval } from './useConfirmRemoval.js';

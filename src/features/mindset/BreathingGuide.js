@@ -1,7 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button.js';
@@ -9,6 +8,7 @@ import { Icon } from '../../components/Icon.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { BreathingBall } from './BreathingBall.js';
 import { BreathingLayout } from './BreathingLayout.js';

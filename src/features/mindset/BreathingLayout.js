@@ -1,11 +1,11 @@
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import VibrateOff from 'lucide-react-native/icons/vibrate-off';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { useBreathingHapticsSetting } from './useBreathingCues.js';
 

@@ -1,8 +1,8 @@
 import { BREATHING_PATTERNS } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** The phases of one cycle, such as "In 4  Hold 7  Out 8". `activeIndex` is optional. */
 export function BreathingPhaseList({ pattern, activeIndex }) {

@@ -2,7 +2,6 @@ import { BREATHING_PATTERN_IDS, summarizeBreathingWeek } from '@baulkline/domain
 import { useNavigation } from '@react-navigation/native';
 import Square from 'lucide-react-native/icons/square';
 import WavesHorizontal from 'lucide-react-native/icons/waves-horizontal';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
@@ -11,6 +10,7 @@ import { SectionTitle } from '../../components/SectionTitle.js';
 import { Text } from '../../components/Text.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useRecords } from '../../sync/useRecords.js';
 
 const PATTERN_ICONS = { box: Square, 478: WavesHorizontal };

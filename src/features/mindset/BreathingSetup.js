@@ -7,7 +7,6 @@ import {
 } from '@baulkline/domain';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Play from 'lucide-react-native/icons/play';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button.js';
@@ -18,6 +17,7 @@ import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SliderField } from '../../components/SliderField.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { BreathingBall } from './BreathingBall.js';
 import { BreathingLayout } from './BreathingLayout.js';

@@ -1,13 +1,13 @@
 import { countBreathingCycles } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { Column } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { BreathingBall } from './BreathingBall.js';
 import { BreathingLayout } from './BreathingLayout.js';

@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -8,6 +7,7 @@ import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { CheckInFields } from './CheckInFields.js';
 import { CheckInRow } from './CheckInRow.js';

@@ -1,7 +1,6 @@
 import { checkInFormSchema } from '@baulkline/domain';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -13,6 +12,7 @@ import { useDiscardGuard } from '../../components/useDiscardGuard.js';
 import { useToastAction } from '../../components/useToastAction.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { playHaptic } from '../../services/haptics.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useRecord } from '../../sync/useRecords.js';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Field } from '../../components/Field.js';
 import { FieldError } from '../../components/FieldError.js';
 import { Row } from '../../components/Layout.js';
 import { SliderField } from '../../components/SliderField.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { playHaptic } from '../../services/haptics.js';
 
 import { MoodPicker } from './MoodPicker.js';

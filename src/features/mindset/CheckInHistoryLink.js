@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useRecords } from '../../sync/useRecords.js';
 
 import { DEFAULT_TREND_DAY_COUNT, useCheckInTrend } from './useCheckInTrend.js';

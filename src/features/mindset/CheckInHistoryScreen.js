@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState.js';
 import { Column } from '../../components/Layout.js';
 import { listContentStyle, renderRefreshControl, Screen } from '../../components/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 import { colors, spacing } from '../../theme/tokens.js';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon.js';
 import { Column, Row } from '../../components/Layout.js';
@@ -9,6 +8,7 @@ import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** One saved check-in, which opens its editor. */
 export function CheckInRow({ checkIn, style }) {

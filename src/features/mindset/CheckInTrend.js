@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { PeriodControl } from '../progress/PeriodControl.js';
 import { TrendCard } from '../progress/TrendCard.js';
 

@@ -1,9 +1,9 @@
 import { CHECKLIST_GROUPS, getCustomItemId, MAX_CUSTOM_CHECKLIST_ITEMS } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { ChecklistItem } from './ChecklistItem.js';
 import { CustomItemForm } from './CustomItemForm.js';

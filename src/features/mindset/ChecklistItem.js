@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon.js';
@@ -9,6 +8,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens.js';
 
 /** `onRemove` is given only for the player's own items. */

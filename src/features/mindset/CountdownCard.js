@@ -1,6 +1,5 @@
 import { formatTournamentLocation, getChecklistProgress } from '@baulkline/domain';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card.js';
@@ -8,6 +7,7 @@ import { Icon } from '../../components/Icon.js';
 import { Column, Row } from '../../components/Layout.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { radii, spacing, tints } from '../../theme/tokens.js';
 import { useFormatDates } from '../tournaments/useFormatDates.js';
 

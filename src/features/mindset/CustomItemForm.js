@@ -1,10 +1,10 @@
 import { createCustomItemSchema } from '@baulkline/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../components/Field.js';
 import { IconButton } from '../../components/IconButton.js';
 import { useValidation } from '../../hooks/useForm.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useLocalValue } from '../../sync/useLocalValue.js';
 import { spacing } from '../../theme/tokens.js';
 

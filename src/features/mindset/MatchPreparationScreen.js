@@ -1,7 +1,6 @@
 import { getTournamentPhase, isTournamentActive } from '@baulkline/domain';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Wind from 'lucide-react-native/icons/wind';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner.js';
 import { Card } from '../../components/Card.js';
@@ -10,6 +9,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { getScopedId } from '../../sync/syncedCollections.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useRecord } from '../../sync/useRecords.js';

@@ -4,13 +4,13 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Meh from 'lucide-react-native/icons/meh';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { colors, MIN_TOUCH_SIZE, radii, spacing, tints } from '../../theme/tokens.js';
 
 const MOOD_ICONS = {

@@ -1,7 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner, OfflineBanner } from '../../components/Banner.js';
@@ -14,6 +13,7 @@ import { Skeleton } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { getFailureReason } from '../../services/failures.js';
 import { spacing } from '../../theme/tokens.js';
 import { useReportAiContent } from '../ai/useReportAiContent.js';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Ball } from '../../components/Ball.js';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 // The steps follow the order of the colors in a clearance, which every player knows.
 const BALL_COLORS_BY_STEP = {

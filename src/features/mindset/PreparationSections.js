@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { CheckInCard } from './CheckInCard.js';
 import { Checklist } from './Checklist.js';

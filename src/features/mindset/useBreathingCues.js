@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { playHaptic } from '../../services/haptics.js';
 import { useLocalValue } from '../../sync/useLocalValue.js';
 

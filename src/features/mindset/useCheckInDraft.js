@@ -1,11 +1,11 @@
 import { checkInFormSchema } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useToast } from '../../components/ToastProvider.js';
 import { useToastAction } from '../../components/useToastAction.js';
 import { useValidation } from '../../hooks/useForm.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { createId } from '../../services/createId.js';
 import { playHaptic } from '../../services/haptics.js';
 import { useSync } from '../../sync/SyncProvider.js';

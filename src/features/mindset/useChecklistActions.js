@@ -1,8 +1,8 @@
 import { addCustomItem, removeCustomItem, toggleChecklistItem } from '@baulkline/domain';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/ToastProvider.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { playHaptic } from '../../services/haptics.js';
 
 import { useUpdatePreparation } from './usePreparation.js';

@@ -1,7 +1,7 @@
 import { countDaysBetween, getTournamentPhase } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../hooks/useToday.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** Returns the tournament's `phase`, the days until it starts, and both as `text`. */
 export function useCountdown(tournament) {

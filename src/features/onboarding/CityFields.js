@@ -2,12 +2,12 @@ import { COUNTRIES, inferCityCountry, suggestTowns } from '@baulkline/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip.js';
 import { Field, FieldFrame } from '../../components/Field.js';
 import { Row } from '../../components/Layout.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 const MAX_SUGGESTION_COUNT = 5;
 

@@ -1,8 +1,8 @@
 import { MAX_WEEKLY_HOURS } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { SliderField } from '../../components/SliderField.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { LevelPicker } from './LevelPicker.js';
 

@@ -1,6 +1,5 @@
 import { LEVELS } from '@baulkline/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useTranslation } from 'react-i18next';
 
 import { Ball } from '../../components/Ball.js';
 import { Card } from '../../components/Card.js';
@@ -8,6 +7,7 @@ import { FieldError } from '../../components/FieldError.js';
 import { Icon } from '../../components/Icon.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 export const LEVEL_BALL_COLORS = { beginner: 'yellow', club: 'blue', advanced: 'black' };
 

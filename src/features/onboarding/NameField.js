@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Field } from '../../components/Field.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** The `displayName` of a profile `form` (see useForm). */
 export function NameField({ form, ...props }) {

@@ -2,7 +2,6 @@ import { profileSchema } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
@@ -13,6 +12,7 @@ import { ProgressBar } from '../../components/ProgressBar.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useValidation } from '../../hooks/useForm.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 import { FormIntro } from '../auth/FormIntro.js';
 

@@ -1,12 +1,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useAuthState } from '../auth/useAuthState.js';
 import { useSignOut } from '../auth/useSignOut.js';
 

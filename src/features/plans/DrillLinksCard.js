@@ -2,10 +2,10 @@ import { DRILL_CATALOG } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useRecords } from '../../sync/useRecords.js';
 
 export function DrillLinksCard() {

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Row } from '../../components/Layout.js';
 import { Tag } from '../../components/Tag.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 export function FocusTags({ focus }) {
   const { t } = useTranslation();

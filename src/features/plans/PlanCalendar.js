@@ -1,12 +1,12 @@
 import { getPlanDayDate, getPlanEndDate, getPlannedSessionState } from '@baulkline/domain';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CalendarGrid } from '../../components/CalendarGrid.js';
 import { DayCircle } from '../../components/DayCircle.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 const DAY_VARIANTS = {
   pending: 'outlined',

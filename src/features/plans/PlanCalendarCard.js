@@ -1,10 +1,10 @@
 import { getPeakWeeklyMinutes, getPlanEndDate } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 
 import { PlanCalendar } from './PlanCalendar.js';

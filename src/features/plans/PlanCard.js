@@ -1,6 +1,5 @@
 import { addCalendarDays, getPlanDayIndex, getWeekStart } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card.js';
@@ -10,6 +9,7 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { FocusTags } from './FocusTags.js';
 import { formatPlanDates } from './formatPlanDates.js';

@@ -2,7 +2,6 @@ import { getPlanDayDate, getPlanDayIndex } from '@baulkline/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { IconBadge } from '../../components/IconBadge.js';
@@ -11,6 +10,7 @@ import { SectionTitle } from '../../components/SectionTitle.js';
 import { Tag } from '../../components/Tag.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { PlannedSessionCard } from './PlannedSessionCard.js';
 

@@ -3,7 +3,6 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
@@ -11,6 +10,7 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { PlanCalendarCard } from './PlanCalendarCard.js';
 import { PlanDaySection } from './PlanDaySection.js';

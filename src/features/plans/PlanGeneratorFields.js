@@ -5,7 +5,6 @@ import {
   MAX_PLAN_DAYS,
   MAX_SESSIONS_PER_WEEK,
 } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { Chip } from '../../components/Chip.js';
@@ -18,6 +17,7 @@ import { Stepper } from '../../components/Stepper.js';
 import { Text } from '../../components/Text.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 
 const LENGTH_PRESETS = [7, 14, 21, MAX_PLAN_DAYS];

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Banner, OfflineBanner } from '../../components/Banner.js';
@@ -13,6 +12,7 @@ import { Skeleton } from '../../components/Skeleton.js';
 import { useDiscardGuard } from '../../components/useDiscardGuard.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 
 import { PlanGeneratorFields } from './PlanGeneratorFields.js';

@@ -2,12 +2,12 @@ import Archive from 'lucide-react-native/icons/archive';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { PlanCard } from './PlanCard.js';
 

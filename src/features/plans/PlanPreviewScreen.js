@@ -1,7 +1,6 @@
 import { getPlanDayDate } from '@baulkline/domain';
 import { FlashList } from '@shopify/flash-list';
 import Flag from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 
 import { Banner, OfflineBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
@@ -12,6 +11,7 @@ import { useDiscardGuard } from '../../components/useDiscardGuard.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useFailureMessage } from '../../i18n/useFailureMessage.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { playHaptic } from '../../services/haptics.js';
 
 import { PlanSummaryCard } from './PlanSummaryCard.js';

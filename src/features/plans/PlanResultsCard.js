@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { IconBadge } from '../../components/IconBadge.js';
@@ -13,6 +12,7 @@ import { SectionTitle } from '../../components/SectionTitle.js';
 import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useGetDrill } from '../drills/useDrills.js';
 import { useLoggedSessions } from '../sessions/useLoggedSessions.js';
 

@@ -2,7 +2,6 @@ import { CATEGORIES, explainPlan, sumPlannedMinutes } from '@baulkline/domain';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
@@ -10,6 +9,7 @@ import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 import { useGetDrill } from '../drills/useDrills.js';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { DrillRow } from '../drills/DrillRow.js';
 import { useGetDrill } from '../drills/useDrills.js';
 

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import Play from 'lucide-react-native/icons/play';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card.js';
 import { IconBadge } from '../../components/IconBadge.js';
 import { ListRow } from '../../components/ListRow.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useRecord } from '../../sync/useRecords.js';
 import { colors, spacing } from '../../theme/tokens.js';
 

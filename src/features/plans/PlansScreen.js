@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 import { TabScreen } from '../home/TabScreen.js';
 

@@ -1,6 +1,5 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button.js';
@@ -8,6 +7,7 @@ import { Card } from '../../components/Card.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { colors, spacing } from '../../theme/tokens.js';
 
 import { PlannedDrillRows } from './PlannedDrillRows.js';

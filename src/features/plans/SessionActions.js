@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button.js';
 import { Row } from '../../components/Layout.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** The buttons for a `session` whose `state` is "pending", "missed" or "skipped". */
 export function SessionActions({ session, state, actions }) {

@@ -1,10 +1,10 @@
 import { swapSessionDrills } from '@baulkline/domain';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { useToast } from '../../components/ToastProvider.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { createId } from '../../services/createId.js';
 import { playHaptic } from '../../services/haptics.js';
 

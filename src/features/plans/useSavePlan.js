@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDialog } from '../../components/DialogProvider.js';
 import { useLanguage } from '../../i18n/useLocale.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useSync } from '../../sync/SyncProvider.js';
 

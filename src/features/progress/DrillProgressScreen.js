@@ -3,7 +3,6 @@ import { FlashList } from '@shopify/flash-list';
 import Info from 'lucide-react-native/icons/info';
 import Play from 'lucide-react-native/icons/play';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -14,6 +13,7 @@ import { listContentStyle, Screen } from '../../components/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useGetDrill } from '../drills/useDrills.js';
 import { useLoggedSessions } from '../sessions/useLoggedSessions.js';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -8,6 +7,7 @@ import { Column } from '../../components/Layout.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 import { useGetDrill } from '../drills/useDrills.js';
 

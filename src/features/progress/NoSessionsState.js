@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '../../components/EmptyState.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { useLogSessionAction } from './useLogSessionAction.js';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 const DAY_COUNTS = [7, 30, 90];
 

@@ -1,11 +1,11 @@
 import { compareDrillRates, summarizeSessions } from '@baulkline/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { memo, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useLoggedSessions } from '../sessions/useLoggedSessions.js';
 
 import { DrillsCard } from './DrillsCard.js';

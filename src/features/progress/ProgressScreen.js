@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '../../components/Button.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 import { TabScreen } from '../home/TabScreen.js';
 import { useLoggedSessions } from '../sessions/useLoggedSessions.js';

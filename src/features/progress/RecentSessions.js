@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { Column } from '../../components/Layout.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useLoggedSessions } from '../sessions/useLoggedSessions.js';
 
 import { SessionRow } from './SessionRow.js';

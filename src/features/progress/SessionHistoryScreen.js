@@ -1,13 +1,13 @@
 import { groupSessionsByMonth } from '@baulkline/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listContentStyle, renderRefreshControl, Screen } from '../../components/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 import { spacing } from '../../theme/tokens.js';
 import { useLoggedSessions } from '../sessions/useLoggedSessions.js';

@@ -2,7 +2,6 @@ import { calculateSuccessRate } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card.js';
@@ -10,6 +9,7 @@ import { Row } from '../../components/Layout.js';
 import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useIsRecordPending } from '../../sync/useRecords.js';
 import { spacing } from '../../theme/tokens.js';
 

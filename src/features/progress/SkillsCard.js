@@ -1,7 +1,6 @@
 import { CATEGORIES, suggestDrillForCategory } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '../../components/Card.js';
@@ -9,6 +8,7 @@ import { Column, Row } from '../../components/Layout.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 import { colors, spacing } from '../../theme/tokens.js';
 import { DrillRow } from '../drills/DrillRow.js';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 
 /** A row of `stats`, each `{ label, value }`. A null value shows as a dash. */

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '../../components/Card.js';
 import { ChartLegend } from '../../components/chart/ChartLegend.js';
 import { Column, Row } from '../../components/Layout.js';
@@ -7,6 +5,7 @@ import { LineChart } from '../../components/LineChart.js';
 import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { CardTitle } from './CardTitle.js';
 import { formatChange, getChangeColor } from './formatChange.js';

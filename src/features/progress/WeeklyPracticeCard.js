@@ -1,7 +1,6 @@
 import { countWeekStreak, listWeeklyMinutes } from '@baulkline/domain';
 import Flame from 'lucide-react-native/icons/flame';
 import { memo, useDeferredValue, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -13,6 +12,7 @@ import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 import { colors } from '../../theme/tokens.js';
 import { useLoggedSessions } from '../sessions/useLoggedSessions.js';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { getAxisBounds } from '../../components/chart/chartGeometry.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { TrendCard } from './TrendCard.js';
 

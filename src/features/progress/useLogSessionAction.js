@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** Returns the props of the Button that starts free practice. */
 export function useLogSessionAction() {

@@ -1,5 +1,4 @@
 import { parseResultCounts } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -7,6 +6,7 @@ import { Column } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { ResultRow } from './ResultRow.js';
 import { useConfirmDiscardDraft } from './useConfirmDiscardDraft.js';

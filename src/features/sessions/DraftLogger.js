@@ -1,11 +1,11 @@
 import { isDraftEmpty } from '@baulkline/domain';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { SessionForm } from './form/SessionForm.js';
 import { ScoringView } from './scoring/ScoringView.js';

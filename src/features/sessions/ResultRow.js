@@ -1,7 +1,7 @@
 import { calculateSuccessRate } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { DrillRow } from '../drills/DrillRow.js';
 
 import { useGetResultDrill } from './useGetResultDrill.js';

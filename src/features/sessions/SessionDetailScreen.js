@@ -1,7 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { useDialog } from '../../components/DialogProvider.js';
@@ -10,6 +9,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { useToast } from '../../components/ToastProvider.js';
 import { useToastAction } from '../../components/useToastAction.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useRecord } from '../../sync/useRecords.js';
 

@@ -1,10 +1,10 @@
 import { areSessionValuesEqual, toSessionValues } from '@baulkline/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useDiscardGuard } from '../../components/useDiscardGuard.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { SessionForm } from './form/SessionForm.js';
 import { useSaveSession } from './useSaveSession.js';

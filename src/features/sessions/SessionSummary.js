@@ -4,7 +4,6 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { Column, Row } from '../../components/Layout.js';
@@ -12,6 +11,7 @@ import { SectionTitle } from '../../components/SectionTitle.js';
 import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useIsRecordPending, useRecord } from '../../sync/useRecords.js';
 import { StatTiles } from '../progress/StatTiles.js';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDialog } from '../../components/DialogProvider.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** Returns a function that resolves to whether the player agrees to lose the draft. */
 export function useConfirmDiscardDraft() {

@@ -1,10 +1,10 @@
 import { isDraftEmpty, recordDraftActivity } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/ToastProvider.js';
 import { useOnForeground } from '../../hooks/useOnForeground.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useSync } from '../../sync/SyncProvider.js';
 
 import { SESSION_DRAFT_NAME } from './useDraftSummary.js';

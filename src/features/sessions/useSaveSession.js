@@ -1,8 +1,8 @@
 import { isPersonalBestBreak } from '@baulkline/domain';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/ToastProvider.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { playHaptic } from '../../services/haptics.js';
 import { useSync } from '../../sync/SyncProvider.js';
 

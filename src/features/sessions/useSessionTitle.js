@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useRecord } from '../../sync/useRecords.js';
 
 /** Returns the planned session's title, or the title of free practice when there is none. */

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { useDialog } from '../../components/DialogProvider.js';
@@ -9,6 +8,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { useToast } from '../../components/ToastProvider.js';
 import { useToastAction } from '../../components/useToastAction.js';
 import { useLanguage } from '../../i18n/useLocale.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useAuthState } from '../auth/useAuthState.js';
 

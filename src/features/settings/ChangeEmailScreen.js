@@ -1,7 +1,6 @@
 import { emailFormSchema } from '@baulkline/domain';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -10,6 +9,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
 import { useDiscardGuard } from '../../components/useDiscardGuard.js';
 import { useLanguage } from '../../i18n/useLocale.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { createFailure } from '../../services/failures.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { EmailField } from '../auth/EmailField.js';

@@ -2,11 +2,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Type from 'lucide-react-native/icons/type';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '../../components/Layout.js';
 import { Logo } from '../../components/Logo.js';
 import { Screen } from '../../components/Screen.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 
 import { TopicCards } from './TopicCards.js';

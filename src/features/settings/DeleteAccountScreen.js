@@ -3,7 +3,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useTranslation } from 'react-i18next';
 
 import { Banner, OfflineBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
@@ -13,6 +12,7 @@ import { Row } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 import { FormIntro } from '../auth/FormIntro.js';
 

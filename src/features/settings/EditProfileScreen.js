@@ -1,5 +1,4 @@
 import { profileSchema } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { FieldError } from '../../components/FieldError.js';
@@ -9,6 +8,7 @@ import { useToast } from '../../components/ToastProvider.js';
 import { useDiscardGuard } from '../../components/useDiscardGuard.js';
 import { useToastAction } from '../../components/useToastAction.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { playHaptic } from '../../services/haptics.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { useProfile } from '../../sync/useRecords.js';

@@ -1,10 +1,10 @@
 import { getToday } from '@baulkline/domain';
 import Download from 'lucide-react-native/icons/download';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow.js';
 import { Spinner } from '../../components/Spinner.js';
 import { useToastAction } from '../../components/useToastAction.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useSync } from '../../sync/SyncProvider.js';
 import { listDrafts } from '../auth/listDrafts.js';

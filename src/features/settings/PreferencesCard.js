@@ -2,7 +2,6 @@ import { LANGUAGES } from '@baulkline/domain';
 import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { useDialog } from '../../components/DialogProvider.js';
@@ -11,6 +10,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
 import { useToastAction } from '../../components/useToastAction.js';
 import { useLanguagePreference } from '../../i18n/LanguageProvider.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 import { useUpdateOnlineProfile } from '../../sync/useUpdateOnlineProfile.js';
 import { useEnsureAiConsent } from '../ai/useEnsureAiConsent.js';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useTranslation } from 'react-i18next';
 
 import { Ball } from '../../components/Ball.js';
 import { Card } from '../../components/Card.js';
@@ -10,6 +9,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 import { Avatar } from '../home/Avatar.js';
 import { LEVEL_BALL_COLORS } from '../onboarding/LevelPicker.js';

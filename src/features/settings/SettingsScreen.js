@@ -5,13 +5,13 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useSignOut } from '../auth/useSignOut.js';
 import { ReminderSettings } from '../tournaments/ReminderSettings.js';
 

@@ -4,7 +4,6 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '../../components/IconBadge.js';
 import { IconButton } from '../../components/IconButton.js';
@@ -12,6 +11,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { Spinner } from '../../components/Spinner.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { usePullToRefresh } from '../../sync/usePullToRefresh.js';
 import { useSyncProblems, useSyncStatus } from '../../sync/useSyncStatus.js';
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** One card for each entry of `iconsByTopic`, with the strings at `<keyPrefix>.<topic>`. */
 export function TopicCards({ keyPrefix, iconsByTopic }) {

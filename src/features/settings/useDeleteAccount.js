@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/ToastProvider.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { getFailureReason } from '../../services/failures.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useEraseAndSignOut } from '../auth/useEraseAndSignOut.js';

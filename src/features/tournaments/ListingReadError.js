@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { ErrorState } from '../../components/ErrorState.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 /** Firestore Lite gives a server error and a lost connection the same code, so NetInfo decides. */
 export function ListingReadError({ onRetry }) {

@@ -1,9 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
 import { useToastAction } from '../../components/useToastAction.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 import { PermissionNote } from './device/PermissionNote.js';
 import { ReminderPermissionNotice } from './device/ReminderPermissionNotice.js';

@@ -2,13 +2,13 @@ import { isReminderPossible, isTournamentActive } from '@baulkline/domain';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card.js';
 import { Tag } from '../../components/Tag.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 import { spacing } from '../../theme/tokens.js';
 

@@ -1,9 +1,9 @@
 import { getTournamentPhase } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components/Layout.js';
 import { Tag } from '../../components/Tag.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 const LEVEL_COLORS = { beginner: 'success', club: 'success', advanced: 'warning', open: 'accent' };
 const PHASE_COLORS = { withdrawn: 'danger', finished: 'textSecondary', inProgress: 'warning' };

@@ -1,9 +1,9 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 import { TabNotices, TabScreen } from '../home/TabScreen.js';
 

@@ -1,6 +1,6 @@
 import { calculateTownDistance } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 
 /** Returns "117 km away", or null for the player's own town and for an unknown one. */

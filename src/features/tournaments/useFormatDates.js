@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useTranslation } from '../../i18n/useTranslation.js';
 
 export function useFormatDates() {
   const { t } = useTranslation();

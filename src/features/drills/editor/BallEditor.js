@@ -1,12 +1,12 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useReducer } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { playHaptic } from '../../../services/haptics.js';
 import { spacing } from '../../../theme/tokens.js';
 import { describeBall } from '../describeDrill.js';

@@ -1,10 +1,10 @@
 import { canAddBall } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Ball } from '../../../components/Ball.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { ballColors, colors, MIN_TOUCH_SIZE } from '../../../theme/tokens.js';
 
 /** One button for each ball. A ball that is already on the table is drawn smaller. */

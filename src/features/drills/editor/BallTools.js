@@ -5,9 +5,9 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/IconButton.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 
 const ICONS_BY_DIRECTION = { up: ArrowUp, down: ArrowDown, left: ArrowLeft, right: ArrowRight };
 

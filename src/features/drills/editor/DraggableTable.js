@@ -1,10 +1,10 @@
 import { findNearestBallIndex } from '@baulkline/domain';
 import { useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getUprightScale, toTablePoint } from '../../../components/table/diagramGeometry.js';
 import { TableDiagram } from '../../../components/TableDiagram.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { playHaptic } from '../../../services/haptics.js';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens.js';
 import { describeBalls } from '../describeDrill.js';

@@ -1,7 +1,7 @@
 import { formatTournamentLocation, getOrganiserLink } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { spacing } from '../../../theme/tokens.js';
 import { TournamentSummary } from '../../tournaments/TournamentSummary.js';
 import { useFormatDates } from '../../tournaments/useFormatDates.js';

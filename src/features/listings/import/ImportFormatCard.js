@@ -5,7 +5,6 @@ import {
 } from '@baulkline/domain';
 import * as Clipboard from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
@@ -14,6 +13,7 @@ import { Tag } from '../../../components/Tag.js';
 import { Text } from '../../../components/Text.js';
 import { useToast } from '../../../components/ToastProvider.js';
 import { useToastAction } from '../../../components/useToastAction.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 
 function HeaderList({ title, headers, color }) {
   return (

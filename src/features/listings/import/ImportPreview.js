@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Banner, OfflineBanner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
 import { FieldError } from '../../../components/FieldError.js';
@@ -8,6 +6,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader.js';
 import { SectionedList } from '../../../components/SectionedList.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useFailureMessage } from '../../../i18n/useFailureMessage.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 
 import { DraftPreviewCard } from './DraftPreviewCard.js';
 import { RowErrorCard } from './RowErrorCard.js';

@@ -1,7 +1,6 @@
 import * as Clipboard from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button.js';
 import { Field } from '../../../components/Field.js';
@@ -10,6 +9,7 @@ import { Text } from '../../../components/Text.js';
 import { useToast } from '../../../components/ToastProvider.js';
 import { useDiscardGuard } from '../../../components/useDiscardGuard.js';
 import { useToastAction } from '../../../components/useToastAction.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { playHaptic } from '../../../services/haptics.js';
 
 import { ImportFormatCard } from './ImportFormatCard.js';

@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card.js';
 import { Icon } from '../../../components/Icon.js';
 import { Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { spacing } from '../../../theme/tokens.js';
 
 /** The `errors` of one pasted row, from `parseTournamentRows`. */

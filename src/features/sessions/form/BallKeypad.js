@@ -1,7 +1,6 @@
 import { BALL_POINTS, listLegalNextBalls } from '@baulkline/domain';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Ball } from '../../../components/Ball.js';
@@ -9,6 +8,7 @@ import { IconButton } from '../../../components/IconButton.js';
 import { Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { playHaptic } from '../../../services/haptics.js';
 import { ballColors, colors, MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens.js';
 

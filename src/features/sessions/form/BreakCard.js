@@ -1,5 +1,4 @@
 import { getHighestBreakText } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card.js';
@@ -7,6 +6,7 @@ import { Field } from '../../../components/Field.js';
 import { FieldError } from '../../../components/FieldError.js';
 import { Column, Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { colors, fonts, spacing } from '../../../theme/tokens.js';
 
 import { BallKeypad } from './BallKeypad.js';

@@ -8,7 +8,6 @@ import {
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button.js';
@@ -20,6 +19,7 @@ import { Stepper } from '../../../components/Stepper.js';
 import { Tag } from '../../../components/Tag.js';
 import { Text } from '../../../components/Text.js';
 import { useFormat } from '../../../i18n/useFormat.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { spacing } from '../../../theme/tokens.js';
 import { useGetResultDrill } from '../useGetResultDrill.js';
 

@@ -8,7 +8,6 @@ import {
 import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { OfflineBanner } from '../../../components/Banner.js';
@@ -23,6 +22,7 @@ import { SliderField } from '../../../components/SliderField.js';
 import { Text } from '../../../components/Text.js';
 import { useToastAction } from '../../../components/useToastAction.js';
 import { useValidation } from '../../../hooks/useForm.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { playHaptic } from '../../../services/haptics.js';
 import { DrillPicker } from '../picker/DrillPicker.js';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { WindowModal } from '../../../components/WindowModal.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 
 import { DrillSearch } from './DrillSearch.js';
 import { NewDrillForm } from './NewDrillForm.js';

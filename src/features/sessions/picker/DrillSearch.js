@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ListRow } from '../../../components/ListRow.js';
@@ -8,6 +7,7 @@ import { Screen } from '../../../components/Screen.js';
 import { ScreenHeader } from '../../../components/ScreenHeader.js';
 import { SectionedList } from '../../../components/SectionedList.js';
 import { Text } from '../../../components/Text.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { spacing } from '../../../theme/tokens.js';
 import { DrillFilters } from '../../drills/DrillFilters.js';
 import { DrillRow } from '../../drills/DrillRow.js';

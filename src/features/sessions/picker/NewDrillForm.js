@@ -1,5 +1,4 @@
 import { DEFAULT_TARGET_ATTEMPTS, drillFormSchema, normalizeSearchText } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button.js';
 import { Field } from '../../../components/Field.js';
@@ -9,6 +8,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useForm } from '../../../hooks/useForm.js';
 import { useFailureMessage } from '../../../i18n/useFailureMessage.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { createId } from '../../../services/createId.js';
 import { useSync } from '../../../sync/SyncProvider.js';
 import { CategoryField } from '../../drills/CategoryField.js';

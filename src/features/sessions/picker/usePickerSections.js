@@ -1,6 +1,6 @@
 import { filterDrills, listRecentDrillIds } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { useCategoryNames } from '../../drills/useCategoryNames.js';
 import { useCatalogDrills, useGetDrill, useLibraryDrills } from '../../drills/useDrills.js';
 import { useLoggedSessions } from '../useLoggedSessions.js';

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button.js';
 import { Icon } from '../../../components/Icon.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { DrillRow } from '../../drills/DrillRow.js';
 import { useGetResultDrill } from '../useGetResultDrill.js';
 

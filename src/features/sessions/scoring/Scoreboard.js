@@ -5,12 +5,12 @@ import {
   listShotOutcomes,
 } from '@baulkline/domain';
 import { useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Column, Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { useFormat } from '../../../i18n/useFormat.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { colors, spacing } from '../../../theme/tokens.js';
 import { useLoggedSessions } from '../useLoggedSessions.js';
 

@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../components/Icon.js';
@@ -10,6 +9,7 @@ import { IconButton } from '../../../components/IconButton.js';
 import { Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens.js';
 
 export const ScoringActions = memo(function ScoringActions({

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button.js';
@@ -11,6 +10,7 @@ import { IconButton } from '../../../components/IconButton.js';
 import { Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens.js';
 
 import { ElapsedTime } from './ElapsedTime.js';

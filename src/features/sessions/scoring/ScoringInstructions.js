@@ -1,11 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon.js';
 import { Column, Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { DrillDiagram } from '../../drills/DrillDiagram.js';
 
 // In a shorter window the title and diagram shrink, so that the success rule shows as well.

@@ -12,10 +12,10 @@ import {
 } from '@baulkline/domain';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner.js';
 import { Screen } from '../../../components/Screen.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { playHaptic } from '../../../services/haptics.js';
 import { DrillPicker } from '../picker/DrillPicker.js';
 import { useGetResultDrill } from '../useGetResultDrill.js';

@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AccentFill } from '../../../components/AccentFill.js';
@@ -9,6 +8,7 @@ import { Icon } from '../../../components/Icon.js';
 import { Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { accentGlow, colors, radii } from '../../../theme/tokens.js';
 
 const WINDOW_HEIGHT_FRACTION = 0.15;

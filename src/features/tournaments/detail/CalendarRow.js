@@ -1,12 +1,12 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/IconButton.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { useToast } from '../../../components/ToastProvider.js';
 import { useToastAction } from '../../../components/useToastAction.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { playHaptic } from '../../../services/haptics.js';
 import { useLocalValue } from '../../../sync/useLocalValue.js';
 import { STORED_EVENTS } from '../device/createCalendarSync.js';

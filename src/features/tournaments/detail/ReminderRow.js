@@ -1,12 +1,12 @@
 import { getReminderTime, isReminderPossible, toCalendarDate } from '@baulkline/domain';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ListRow.js';
 import { SwitchRow } from '../../../components/SwitchRow.js';
 import { useToastAction } from '../../../components/useToastAction.js';
 import { useFormat } from '../../../i18n/useFormat.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { playHaptic } from '../../../services/haptics.js';
 import { useRemindersEnabled } from '../device/useRemindersEnabled.js';
 import { useSavedTournament } from '../saved/useSavedTournament.js';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card.js';
 import { ListRow } from '../../../components/ListRow.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { PermissionNote } from '../device/PermissionNote.js';
 import { usePermission } from '../device/usePermission.js';
 

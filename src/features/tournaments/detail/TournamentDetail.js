@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
 import { Banner } from '../../../components/Banner.js';
@@ -14,6 +13,7 @@ import { Tag } from '../../../components/Tag.js';
 import { Text } from '../../../components/Text.js';
 import { useToastAction } from '../../../components/useToastAction.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { SaveButton } from '../saved/SaveButton.js';
 import { useSavedTournament } from '../saved/useSavedTournament.js';
 import { TournamentTags } from '../TournamentTags.js';

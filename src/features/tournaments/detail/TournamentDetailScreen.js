@@ -1,9 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState.js';
 import { Screen } from '../../../components/Screen.js';
 import { Skeleton } from '../../../components/Skeleton.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { ListingReadError } from '../ListingReadError.js';
 
 import { TournamentDetail } from './TournamentDetail.js';

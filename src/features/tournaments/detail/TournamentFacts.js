@@ -5,7 +5,6 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card.js';
 import { Icon } from '../../../components/Icon.js';
@@ -13,6 +12,7 @@ import { Column, Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { useToastAction } from '../../../components/useToastAction.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { spacing } from '../../../theme/tokens.js';
 import { useDistanceText } from '../useDistanceText.js';
 import { useFormatDates } from '../useFormatDates.js';

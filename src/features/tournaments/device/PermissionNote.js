@@ -1,10 +1,10 @@
 import * as Linking from 'expo-linking';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner.js';
 import { useToastAction } from '../../../components/useToastAction.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 
 const ICONS = { calendar: CalendarOff, push: BellOff };
 

@@ -1,8 +1,8 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner.js';
 import { useToastAction } from '../../../components/useToastAction.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 
 import { PermissionNote } from './PermissionNote.js';
 import { usePermission } from './usePermission.js';

@@ -1,7 +1,7 @@
 import { getReminderTime, listDueReminders } from '@baulkline/domain';
 
 import { createFakePushService } from '../../../../test/fakes/createFakePushService.js';
-import { createI18n } from '../../../i18n/createI18n.js';
+import { createTranslator } from '../../../i18n/createTranslator.js';
 
 import { reconcileReminders } from './reconcileReminders.js';
 
@@ -17,7 +17,7 @@ function reconcile(push, { language = 'en', isGranted = true } = {}) {
     records: [RECORD],
     dueRecords: [],
     isGranted,
-    t: createI18n(language).t,
+    t: createTranslator(language).t,
   });
 }
 

@@ -1,10 +1,10 @@
 import { listDueReminders } from '@baulkline/domain';
 import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../components/ToastProvider.js';
 import { useOnForeground } from '../../../hooks/useOnForeground.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { useServices } from '../../../services/ServicesContext.js';
 import { useProfile, useRecords } from '../../../sync/useRecords.js';
 

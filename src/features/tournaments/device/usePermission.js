@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '../../../components/DialogProvider.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { useServices } from '../../../services/ServicesContext.js';
 import { useLocalValue } from '../../../sync/useLocalValue.js';
 

@@ -1,11 +1,11 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
-import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '../../../components/DialogProvider.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { useToast } from '../../../components/ToastProvider.js';
 import { useToastAction } from '../../../components/useToastAction.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { playHaptic } from '../../../services/haptics.js';
 import { useSync } from '../../../sync/SyncProvider.js';
 import { STORED_EVENTS } from '../device/createCalendarSync.js';

@@ -2,10 +2,10 @@ import { compareTournamentsByDate } from '@baulkline/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { useRecords } from '../../../sync/useRecords.js';
 import { ReminderPermissionNotice } from '../device/ReminderPermissionNotice.js';
 import { useListPendingReminders } from '../device/useListPendingReminders.js';

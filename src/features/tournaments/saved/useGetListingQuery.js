@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../components/ToastProvider.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { useServices } from '../../../services/ServicesContext.js';
 import { useSync } from '../../../sync/SyncProvider.js';
 import { replaceCachedListing } from '../search/searchCache.js';

@@ -1,11 +1,11 @@
 import { COUNTRIES, TOURNAMENT_LEVELS } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button.js';
 import { Chip, ChipGroup } from '../../../components/Chip.js';
 import { Row } from '../../../components/Layout.js';
 import { SectionTitle } from '../../../components/SectionTitle.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 
 export function CountryAndLevelSheet({ filters: { country, levels }, onChange, onClose }) {
   const { t } = useTranslation();

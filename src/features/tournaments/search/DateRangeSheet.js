@@ -1,5 +1,4 @@
 import { getTournamentDatePresets } from '@baulkline/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button.js';
 import { ChipGroup } from '../../../components/Chip.js';
@@ -7,6 +6,7 @@ import { DatePicker } from '../../../components/DatePicker.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { Text } from '../../../components/Text.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { useFormatDates } from '../useFormatDates.js';
 
 export function DateRangeSheet({ filters, onChange, onClose }) {

@@ -1,10 +1,10 @@
 import { COUNTRIES, TOURNAMENT_LEVELS } from '@baulkline/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../../components/Chip.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { useProfile } from '../../../sync/useRecords.js';
 import { spacing } from '../../../theme/tokens.js';
 import { useFormatDates } from '../useFormatDates.js';

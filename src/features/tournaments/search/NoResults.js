@@ -1,10 +1,10 @@
 import { WIDEST_TOURNAMENT_FILTERS } from '@baulkline/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState.js';
 import { Skeleton } from '../../../components/Skeleton.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { ListingReadError } from '../ListingReadError.js';
 
 import { useChangeFilters } from './SearchFiltersProvider.js';

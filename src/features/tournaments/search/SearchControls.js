@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '../../../components/SearchField.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 
 import { FilterChips } from './FilterChips.js';
 import { useChangeFilters, useFilters } from './SearchFiltersProvider.js';

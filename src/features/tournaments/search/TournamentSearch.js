@@ -1,12 +1,12 @@
 import { searchTournaments, WIDEST_TOURNAMENT_FILTERS } from '@baulkline/domain';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner, OfflineBanner } from '../../../components/Banner.js';
 import { Skeleton } from '../../../components/Skeleton.js';
 import { Text } from '../../../components/Text.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { useTranslation } from '../../../i18n/useTranslation.js';
 import { useProfile } from '../../../sync/useRecords.js';
 import { TournamentList } from '../TournamentList.js';
 

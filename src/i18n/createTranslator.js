@@ -6,7 +6,8 @@ import { createInstance } from 'i18next';
 import * as en from './en/index.js';
 import * as pl from './pl/index.js';
 
-export function createI18n(language) {
+/** Returns `{ t, language }`, where `t` is i18next's translation function. */
+export function createTranslator(language) {
   const i18n = createInstance();
   i18n.init({
     lng: language,
@@ -18,5 +19,17 @@ export function createI18n(language) {
   });
   // "{{date, lowercase}}" puts a capitalised Polish date label inside a sentence.
   i18n.services.formatter.add('lowercase', (text) => text.toLowerCase());
-  return i18n;
+
+  // Most strings take no values, and a lookup in i18next costs as much as rendering their text.
+  const plainStrings = new Map();
+  function t(key, values) {
+    if (values || Array.isArray(key)) {
+      return i18n.t(key, values);
+    }
+    if (!plainStrings.has(key)) {
+      plainStrings.set(key, i18n.t(key));
+    }
+    return plainStrings.get(key);
+  }
+  return { t, language };
 }
