@@ -40,6 +40,8 @@ export const appIdentity = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
+  // Memoises components, so that a tap renders only what it changes.
+  experiments: { reactCompiler: true },
 };
 
 export default () => ({

@@ -17,7 +17,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 function createPhoneProject(platform) {
-  const caller = { name: 'metro', bundler: 'metro', platform };
+  // The same transforms as in a release, which uses the React Compiler.
+  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
