@@ -6,7 +6,6 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   more: 'More options',
   retry: 'Try again',
   save: 'Save',

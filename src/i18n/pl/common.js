@@ -6,7 +6,6 @@ export const common = {
   continue: 'Dalej',
   delete: 'Usuń',
   done: 'Gotowe',
-  edit: 'Edytuj',
   more: 'Więcej opcji',
   retry: 'Spróbuj ponownie',
   save: 'Zapisz',
