@@ -79,7 +79,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['functions/**', 'dev/**', 'scripts/**', 'test/**', '*.config.js'],
+    files: ['functions/**', 'dev/**', 'scripts/**', 'test/**', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
