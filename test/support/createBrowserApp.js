@@ -2,12 +2,15 @@ import { createTranslator } from '../../src/i18n/createTranslator.js';
 
 import { createTestAccount } from './createTestAccount.js';
 
-/** What a player does in the browser preview. `t` gives the app's strings in `language`. */
-export function createBrowserApp(page, language) {
+/**
+ * What a player does in the browser preview. `t` gives the app's strings in `language`, and
+ * `tap(locator)` activates a control.
+ */
+export function createBrowserApp(page, language, tap = (locator) => locator.click()) {
   const { t } = createTranslator(language);
   const getControl = (name, role = 'button') =>
     page.getByRole(role, { name, exact: true }).filter({ visible: true });
-  const press = (name, role) => getControl(name, role).last().click();
+  const press = (name, role) => tap(getControl(name, role).last());
   const typeInto = (label, text, index = 0) =>
     page
       .getByLabel(label, { exact: true })
@@ -27,6 +30,7 @@ export function createBrowserApp(page, language) {
     t,
     language,
     getControl,
+    tap,
     press,
     typeInto,
     signIn,
