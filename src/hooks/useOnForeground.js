@@ -1,15 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToForeground } from '../services/subscribeToForeground.js';
 
 /** Calls `callback` each time that the app returns to the foreground. */
 export function useOnForeground(callback) {
   const onForeground = useEffectEvent(callback);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        onForeground();
-      }
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => subscribeToForeground(() => onForeground()), []);
 }

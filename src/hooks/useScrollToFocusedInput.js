@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard, TextInput } from 'react-native';
 
 // Leaves room for the field's border and error message.
@@ -28,10 +28,11 @@ export function useScrollToFocusedInput(externalRef) {
     });
   }
 
+  const onKeyboardShown = useEffectEvent(scrollToFocusedInput);
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', scrollToFocusedInput);
+    const subscription = Keyboard.addListener('keyboardDidShow', () => onKeyboardShown());
     return () => subscription.remove();
-  });
+  }, []);
 
   return {
     ref: scrollRef,

@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+
+import { subscribeToForeground } from './subscribeToForeground.js';
 
 /** Returns `{ state }`, a zustand store of `{ isOnline }` that changes only when the value does. */
 export function createNetworkService() {
@@ -16,11 +17,7 @@ export function createNetworkService() {
     }
   });
   // NetInfo misses changes that happen in the background.
-  AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') {
-      NetInfo.refresh();
-    }
-  });
+  subscribeToForeground(() => NetInfo.refresh());
 
   return { state };
 }

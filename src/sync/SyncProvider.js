@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '../services/ServicesContext.js';
+import { subscribeToForeground } from '../services/subscribeToForeground.js';
 
 import { createLocalStore } from './createLocalStore.js';
 import { createSyncEngine } from './createSyncEngine.js';
@@ -14,14 +14,10 @@ function subscribeToSyncTriggers(engine, network) {
       engine.synchronize();
     }
   });
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') {
-      engine.synchronize();
-    }
-  });
+  const unsubscribeFromForeground = subscribeToForeground(engine.synchronize);
   return () => {
     unsubscribeFromNetwork();
-    appStateSubscription.remove();
+    unsubscribeFromForeground();
   };
 }
 
@@ -35,20 +31,21 @@ export function SyncProvider({ userId, fallback, children }) {
     const store = createLocalStore({ storage, userId });
     const engine = createSyncEngine({ store, remote: syncRemote });
     let isMounted = true;
-    let unsubscribe = () => {};
-    engine.load().then(() => {
-      if (isMounted) {
-        setSync({ userId, store, engine });
-        unsubscribe = subscribeToSyncTriggers(engine, network);
-        engine.synchronize();
-      }
-    }, setLoadError);
+    engine.load().then(() => isMounted && setSync({ userId, store, engine }), setLoadError);
     return () => {
       isMounted = false;
-      unsubscribe();
       engine.stop();
     };
-  }, [storage, syncRemote, network, userId]);
+  }, [storage, syncRemote, userId]);
+
+  // An effect of its own keeps the first requests from delaying the first screen.
+  useEffect(() => {
+    if (!sync) {
+      return undefined;
+    }
+    sync.engine.synchronize();
+    return subscribeToSyncTriggers(sync.engine, network);
+  }, [sync, network]);
 
   if (loadError) {
     throw loadError;

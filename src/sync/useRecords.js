@@ -1,17 +1,10 @@
 import { useStore } from 'zustand';
 
+import { memoizeByVersion } from './memoizeByVersion.js';
 import { getRecordKey } from './syncedCollections.js';
 import { useSync } from './SyncProvider.js';
 
-// Every subscriber shares one array for each version of a collection.
-const listsByCollectionState = new WeakMap();
-
-function getRecordList(recordsById) {
-  if (!listsByCollectionState.has(recordsById)) {
-    listsByCollectionState.set(recordsById, Object.values(recordsById));
-  }
-  return listsByCollectionState.get(recordsById);
-}
+const getRecordList = memoizeByVersion(Object.values);
 
 /** Returns a collection's records in no order. The array is shared: copy it before sorting. */
 export function useRecords(collection) {

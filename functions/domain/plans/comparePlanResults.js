@@ -1,11 +1,11 @@
 import { addCalendarDays } from '../calendarDate.js';
-import { calculateSuccessRate, filterSessionsByPeriod } from '../progress/index.js';
+import {
+  calculateSuccessRate,
+  filterSessionsByPeriod,
+  listAttemptedResults,
+} from '../progress/index.js';
 
 const BASELINE_DAY_COUNT = 30;
-
-function listAttemptedResults(sessions) {
-  return sessions.flatMap(({ results }) => results).filter(({ attempts }) => attempts > 0);
-}
 
 /**
  * Returns the sessions logged for `plan`, and `{ drillId, rateBefore, rateAfter }` for each drill
@@ -16,10 +16,12 @@ function listAttemptedResults(sessions) {
 export function comparePlanResults(plan, loggedSessions) {
   const loggedIds = new Set(plan.sessions.map(({ loggedSessionId }) => loggedSessionId));
   const planSessions = loggedSessions.filter(({ id }) => loggedIds.has(id));
-  const planResults = listAttemptedResults(planSessions);
-  const baselineResults = listAttemptedResults(
-    filterSessionsByPeriod(loggedSessions, addCalendarDays(plan.startDate, -1), BASELINE_DAY_COUNT),
-  );
+  const planResults = planSessions.flatMap(listAttemptedResults);
+  const baselineResults = filterSessionsByPeriod(
+    loggedSessions,
+    addCalendarDays(plan.startDate, -1),
+    BASELINE_DAY_COUNT,
+  ).flatMap(listAttemptedResults);
   const getGain = ({ rateBefore, rateAfter }) => rateAfter - rateBefore;
 
   const improvements = [...new Set(planResults.map(({ drillId }) => drillId))]

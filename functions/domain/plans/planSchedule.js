@@ -1,3 +1,5 @@
+import { sumField } from '../progress/summarizeSessions.js';
+
 import { getTaperStartIndex } from './planDates.js';
 import { MAX_PLANNED_SESSION_MINUTES } from './planSchemas.js';
 
@@ -32,7 +34,7 @@ export function createPlanSchedule(plan, weeklyHours) {
 }
 
 export function sumPlannedMinutes(items) {
-  return items.reduce((sum, { minutes }) => sum + minutes, 0);
+  return sumField(items, 'minutes');
 }
 
 /** Returns the greatest total of minutes in any 7 consecutive days, without skipped sessions. */

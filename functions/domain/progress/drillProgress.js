@@ -9,7 +9,7 @@ import { sumField } from './summarizeSessions.js';
 // One lucky shot is 100%, which no real run could beat.
 const MIN_BEST_ATTEMPTS = 5;
 
-function listAttemptedResults(session) {
+export function listAttemptedResults(session) {
   return session.results.filter((result) => result.attempts > 0);
 }
 

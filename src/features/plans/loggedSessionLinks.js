@@ -1,5 +1,4 @@
-// Every caller shares one index of each version of the history.
-const linksByVersion = new WeakMap();
+import { memoizeByVersion } from '../../sync/memoizeByVersion.js';
 
 function createLinks(loggedSessionsById) {
   const linkedSessions = Object.values(loggedSessionsById)
@@ -9,12 +8,7 @@ function createLinks(loggedSessionsById) {
 }
 
 /** Returns a Map from a planned session's id to the id of the latest session logged for it. */
-export function getLoggedSessionLinks(loggedSessionsById) {
-  if (!linksByVersion.has(loggedSessionsById)) {
-    linksByVersion.set(loggedSessionsById, createLinks(loggedSessionsById));
-  }
-  return linksByVersion.get(loggedSessionsById);
-}
+export const getLoggedSessionLinks = memoizeByVersion(createLinks);
 
 /**
  * Returns a planned `session` that is done exactly when `links` has a logged session for it. The

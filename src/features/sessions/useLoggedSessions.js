@@ -1,9 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 
+import { memoizeByVersion } from '../../sync/memoizeByVersion.js';
 import { useSync } from '../../sync/SyncProvider.js';
-
-// Every subscriber shares one sort of each version of the history.
-const sortedSessionsByVersion = new WeakMap();
 
 function compareNewestFirst(first, second) {
   if (first.date === second.date) {
@@ -12,12 +10,9 @@ function compareNewestFirst(first, second) {
   return first.date < second.date ? 1 : -1;
 }
 
-function getSortedSessions(sessionsById) {
-  if (!sortedSessionsByVersion.has(sessionsById)) {
-    sortedSessionsByVersion.set(sessionsById, Object.values(sessionsById).sort(compareNewestFirst));
-  }
-  return sortedSessionsByVersion.get(sessionsById);
-}
+const getSortedSessions = memoizeByVersion((sessionsById) =>
+  Object.values(sessionsById).sort(compareNewestFirst),
+);
 
 /**
  * Returns every logged session, newest first. Unlike `useRecords`, it delivers a change in a
