@@ -12,6 +12,7 @@ import {
   where,
 } from 'firebase/firestore/lite';
 
+import { isPermissionDenied } from './failures.js';
 import { fromSnapshot } from './firestoreDocuments.js';
 import { withTimeout } from './withTimeout.js';
 
@@ -50,7 +51,7 @@ export function createCoachRepository(firestore) {
         await withTimeout(deleteDoc(doc(firestore, 'coachThreads', threadId)));
       } catch (error) {
         // The rules refuse a thread that does not exist, which is the outcome that was asked for.
-        if (error.code !== 'permission-denied') {
+        if (!isPermissionDenied(error)) {
           throw error;
         }
       }

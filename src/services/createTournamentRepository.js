@@ -11,7 +11,7 @@ import {
   where,
 } from 'firebase/firestore/lite';
 
-import { getFailureReason } from './failures.js';
+import { isPermissionDenied } from './failures.js';
 import { fromSnapshot } from './firestoreDocuments.js';
 import { withTimeout } from './withTimeout.js';
 
@@ -46,7 +46,7 @@ export function createTournamentRepository(firestore) {
       try {
         return fromSnapshot(await withTimeout(getDoc(doc(firestore, 'tournaments', id))));
       } catch (error) {
-        if (getFailureReason(error) === 'refused') {
+        if (isPermissionDenied(error)) {
           return null;
         }
         throw error;

@@ -35,3 +35,8 @@ export function getFailureReason(error) {
   }
   return error?.details?.reason ?? REASONS_BY_CODE[error?.code] ?? 'unknown';
 }
+
+/** Whether the rules refused the request. The reason "refused" also covers an invalid token. */
+export function isPermissionDenied(error) {
+  return error.code === 'permission-denied';
+}
