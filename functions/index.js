@@ -11,6 +11,7 @@ export const {
   prePep,
   emailCode,
   verifyCode,
+  checkAccount,
   deleteAccount,
   deleteThreadMessages,
 } = createFunctions({

@@ -19,13 +19,13 @@ SplashScreen.preventAutoHideAsync();
 
 export function App({ services }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const isReady = areFontsLoaded || Boolean(fontError);
+  const areFontsReady = areFontsLoaded || Boolean(fontError);
 
   useEffect(() => {
-    if (isReady) {
+    if (areFontsReady) {
       SplashScreen.hide();
     }
-  }, [isReady]);
+  }, [areFontsReady]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
@@ -36,7 +36,9 @@ export function App({ services }) {
             <TodayProvider>
               <ToastProvider>
                 <DialogProvider>
-                  <ErrorBoundary>{isReady && <RootNavigator />}</ErrorBoundary>
+                  <ErrorBoundary>
+                    <RootNavigator areFontsReady={areFontsReady} />
+                  </ErrorBoundary>
                 </DialogProvider>
               </ToastProvider>
             </TodayProvider>

@@ -12,6 +12,7 @@ export const {
   prePep,
   emailCode,
   verifyCode,
+  checkAccount,
   deleteAccount,
   deleteThreadMessages,
 } = createFunctions({

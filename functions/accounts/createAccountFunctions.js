@@ -1,8 +1,13 @@
-import { emailCodeRequestSchema, verifyCodeRequestSchema } from '@baulkline/domain';
+import {
+  documentIdSchema,
+  emailCodeRequestSchema,
+  verifyCodeRequestSchema,
+} from '@baulkline/domain';
 import * as v from 'valibot';
 
 import { defineCallable } from '../defineCallable.js';
 
+import { checkAccount } from './checkAccount.js';
 import { deleteAccount } from './deleteAccount.js';
 import { sendEmailCode } from './sendEmailCode.js';
 import { verifyEmailCode } from './verifyEmailCode.js';
@@ -20,6 +25,10 @@ export function createAccountFunctions(dependencies) {
     ),
     verifyCode: defineCallable(
       { schema: verifyCodeRequestSchema, handler: verifyEmailCode, isPublic: true },
+      dependencies,
+    ),
+    checkAccount: defineCallable(
+      { schema: v.object({ userId: documentIdSchema }), handler: checkAccount, isPublic: true },
       dependencies,
     ),
     deleteAccount: defineCallable(

@@ -1,6 +1,8 @@
 /** The stored format. Raising it needs a migration in `parseItem` and a test (docs/data.md). */
 export const FORMAT_VERSION = 1;
 
+const ACCOUNT_KEY_PATTERN = /^baulkline\/([^/]+)\//;
+
 function parseItem(text) {
   try {
     const { version, data } = JSON.parse(text);
@@ -8,6 +10,12 @@ function parseItem(text) {
   } catch {
     return undefined;
   }
+}
+
+/** Returns the id of every account that has an item in `storage`. */
+export async function listStoredUserIds(storage) {
+  const userIds = (await storage.getAllKeys()).map((key) => key.match(ACCOUNT_KEY_PATTERN)?.[1]);
+  return [...new Set(userIds)].filter(Boolean);
 }
 
 /** Versioned JSON items in `storage` (the AsyncStorage API), under one account's key prefix. */

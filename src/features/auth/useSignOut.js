@@ -3,6 +3,7 @@ import { useToastAction } from '../../components/useToastAction.js';
 import { useTranslation } from '../../i18n/useTranslation.js';
 import { withTimeout } from '../../services/withTimeout.js';
 import { useSync } from '../../sync/SyncProvider.js';
+import { useRemovePushToken } from '../tournaments/device/usePushRegistration.js';
 
 import { listDrafts } from './listDrafts.js';
 import { useEraseAndSignOut } from './useEraseAndSignOut.js';
@@ -13,6 +14,7 @@ export function useSignOut() {
   const dialog = useDialog();
   const { store, engine } = useSync();
   const eraseAndSignOut = useEraseAndSignOut();
+  const removePushToken = useRemovePushToken();
 
   function describeUnsavedWork() {
     const pendingCount = store.listPendingEntries().length;
@@ -36,6 +38,8 @@ export function useSignOut() {
         isDestructive: true,
       }));
     if (shouldSignOut) {
+      // Signing out must also work offline, where the token stays in the profile.
+      await withTimeout(removePushToken()).catch(() => {});
       await eraseAndSignOut();
     }
   });

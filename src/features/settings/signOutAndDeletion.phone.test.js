@@ -2,7 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut as endFirebaseSignIn } from 'firebase/auth';
 
 import { readDocument } from '../../../dev/emulatorAdmin.js';
+import { createFakePushService } from '../../../test/fakes/createFakePushService.js';
 import { createTestAccount } from '../../../test/support/createTestAccount.js';
+import { createTestClient } from '../../../test/support/createTestClient.js';
 import { readSignInCode } from '../../../test/support/readSignInCode.js';
 import { renderApp, renderHome } from '../../../test/support/renderApp.js';
 import { testFetch } from '../../../test/support/testFetch.js';
@@ -71,6 +73,20 @@ describe('sign-out', () => {
     expect(await push.listScheduled()).toEqual([]);
   });
 
+  test('takes this phone’s push token out of the profile', async () => {
+    const push = createFakePushService({ token: 'device-token', permission: 'granted' });
+    const { account, storage } = await renderHome({}, { push });
+    await waitFor(() =>
+      expect(storage.items.has(`baulkline/${account.userId}/values/storedPushToken`)).toBe(true),
+    );
+    await press('Profile and settings');
+
+    await press('Sign out');
+
+    await waitForSignInScreen();
+    expect(await readProfile(account)).toMatchObject({ pushToken: null });
+  });
+
   test('pushes the outbox first', async () => {
     const app = await openSettings();
     await renameOffline(app);
@@ -136,6 +152,17 @@ describe('account deletion', () => {
     await waitForSignInScreen();
     expect(await readProfile(account)).toBeNull();
     expect(listStoredItems(storage, account)).toEqual([]);
+  });
+
+  test('on another phone erases what an expired sign-in kept on this one', async () => {
+    const app = await expireSignInWithPendingWrite();
+    const otherPhone = await createTestClient(app.account);
+    await otherPhone.callables.call('deleteAccount', {});
+    await otherPhone.close();
+
+    await app.restart();
+
+    await waitFor(() => expect(listStoredItems(app.storage, app.account)).toEqual([]));
   });
 
   test('takes an e-mailed code from a player without a password', async () => {

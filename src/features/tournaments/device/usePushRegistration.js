@@ -5,10 +5,13 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useServices } from '../../../services/ServicesContext.js';
 import { useLocalValue } from '../../../sync/useLocalValue.js';
+import { useProfile } from '../../../sync/useRecords.js';
 import { useUpdateOnlineProfile } from '../../../sync/useUpdateOnlineProfile.js';
 
 import { useListPendingReminders } from './useListPendingReminders.js';
 import { usePermission } from './usePermission.js';
+
+const STORED_TOKEN = 'storedPushToken';
 
 /** Stores the device token once notifications are allowed, and asks once on a new phone. */
 export function usePushRegistration() {
@@ -18,7 +21,7 @@ export function usePushRegistration() {
   const listPendingReminders = useListPendingReminders();
   const { status, ensureGranted } = usePermission('push');
   // Comparing with the profile's token would make two phones overwrite it on every launch.
-  const [storedToken, setStoredToken] = useLocalValue('storedPushToken');
+  const [storedToken, setStoredToken] = useLocalValue(STORED_TOKEN);
   const [hasOfferedRestore, setHasOfferedRestore] = useLocalValue('hasOfferedReminderRestore');
 
   // Reminders work without a token, so a failure only waits for the next launch or reconnection.
@@ -46,4 +49,16 @@ export function usePushRegistration() {
       onUndetermined();
     }
   }, [status, isOnline]);
+}
+
+/** Returns a function that takes this phone's token out of the profile, and leaves another phone's. */
+export function useRemovePushToken() {
+  const profile = useProfile();
+  const updateOnlineProfile = useUpdateOnlineProfile();
+  const [storedToken] = useLocalValue(STORED_TOKEN);
+  return async function removePushToken() {
+    if (storedToken && storedToken === profile.pushToken) {
+      await updateOnlineProfile({ pushToken: null });
+    }
+  };
 }
