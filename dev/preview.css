@@ -1,6 +1,8 @@
-/* A phone keeps a covered screen laid out. The browser stack hides it with display: none, where
-   every row measures 0 and FlashList renders the whole list. */
-[aria-hidden='true'][style*='display: none'] {
+/* A phone keeps a covered screen or an inactive tab laid out, and spends nothing on drawing it.
+   The browser's stack hides a screen with display: none, where every row measures 0 and FlashList
+   renders the whole list. Its tab navigator goes on drawing a tab, behind the active one. */
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }

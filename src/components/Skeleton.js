@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
 
@@ -11,10 +12,12 @@ const PULSE_DURATION_MS = 700;
 export function Skeleton({ count = 3, height = 76 }) {
   const { t } = useTranslation();
   const isMotionReduced = useIsMotionReduced();
+  // A preloaded tab shows its skeleton until it is first opened.
+  const isPulsing = useIsFocused() && !isMotionReduced;
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
-    if (isMotionReduced) {
+    if (!isPulsing) {
       return undefined;
     }
     const fadeTo = (toValue) =>
@@ -22,7 +25,7 @@ export function Skeleton({ count = 3, height = 76 }) {
     const animation = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
     animation.start();
     return () => animation.stop();
-  }, [isMotionReduced, opacity]);
+  }, [isPulsing, opacity]);
 
   const block = { height, borderRadius: radii.card, backgroundColor: colors.surfaceRaised };
   return (

@@ -5,12 +5,14 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Wind from 'lucide-react-native/icons/wind';
 
+import { DeferredContent } from '../components/DeferredContent.js';
 import { CoachScreen } from '../features/coach/CoachScreen.js';
 import { MindsetScreen } from '../features/mindset/MindsetScreen.js';
 import { PlansScreen } from '../features/plans/PlansScreen.js';
 import { ProgressScreen } from '../features/progress/ProgressScreen.js';
 import { SavedTournamentEffects } from '../features/tournaments/SavedTournamentEffects.js';
 import { TournamentsScreen } from '../features/tournaments/TournamentsScreen.js';
+import { useIdleCount } from '../hooks/useIdleCount.js';
 
 import { TabBar } from './TabBar.js';
 
@@ -30,12 +32,21 @@ function renderTabBar({ state, navigation }) {
 }
 
 export function HomeTabs() {
+  // Launch mounts only the first tab. The others follow in idle time, so that they open at once.
+  const lastPreloadedIndex = useIdleCount(Object.keys(TABS).length - 1);
   return (
     <>
-      <SavedTournamentEffects />
+      <DeferredContent>
+        <SavedTournamentEffects />
+      </DeferredContent>
       <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-        {Object.entries(TABS).map(([name, { getComponent }]) => (
-          <Tabs.Screen key={name} name={name} getComponent={getComponent} />
+        {Object.entries(TABS).map(([name, { getComponent }], index) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent}
+            options={{ lazy: index > lastPreloadedIndex }}
+          />
         ))}
       </Tabs.Navigator>
     </>

@@ -8,38 +8,46 @@ import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { useTranslation } from '../i18n/useTranslation.js';
 import { colors, fonts, MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
 
-export function TabBar({ tabs, state, navigation }) {
+function Tab({ name, icon, isSelected, onSelect }) {
   const { t } = useTranslation();
+  const color = isSelected ? 'accent' : 'textSecondary';
+  const label = t(`home.tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <Icon icon={icon} size={24} color={color} />
+      <Text
+        color={color}
+        maxFontSizeMultiplier={1.15}
+        style={[styles.label, isSelected && styles.selectedLabel]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ tabs, state, navigation }) {
   const insets = useSafeAreaInsets();
   if (useIsKeyboardVisible()) {
     return null;
   }
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'textSecondary';
-        const label = t(`home.tabs.${name}`);
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            label={label}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon icon={tabs[name].icon} size={24} color={color} />
-            <Text
-              color={color}
-              maxFontSizeMultiplier={1.15}
-              style={[styles.label, isSelected && styles.selectedLabel]}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          name={name}
+          icon={tabs[name].icon}
+          isSelected={index === state.index}
+          onSelect={navigation.navigate}
+        />
+      ))}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
 
+import { cancelIdleCallback, requestIdleCallback } from '../fakes/idleCallbacks.js';
 import { testFetch } from '../support/testFetch.js';
 
 for (const [name, value] of Object.entries({
@@ -10,6 +11,9 @@ for (const [name, value] of Object.entries({
 })) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
+
+// The preset lacks these. A test's idle periods come only when it calls runIdleCallbacks.
+Object.assign(globalThis, { requestIdleCallback, cancelIdleCallback });
 
 configure({ asyncUtilTimeout: 30_000 });
 
