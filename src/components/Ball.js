@@ -1,44 +1,43 @@
-import { useId } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 
 import { ballColors, colors } from '../theme/tokens.js';
 
-import { Column } from './Layout.js';
+const HIGHLIGHT_COLOR = `${ballColors.white}70`;
+const SHADE_COLOR = `${ballColors.black}80`;
 
 /** A shaded snooker ball. `color` is a key of `ballColors`; `children` are centered on it. */
 export function Ball({ color, size, children }) {
-  const gradientId = useId();
+  // Two views with shadows mount several times faster than an SVG gradient.
+  const sphere = {
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+    backgroundColor: ballColors[color],
+    boxShadow: `inset ${-size * 0.08}px ${-size * 0.1}px ${size * 0.22}px ${SHADE_COLOR}`,
+  };
+  const highlight = { boxShadow: `0px 0px ${size * 0.2}px ${size * 0.07}px ${HIGHLIGHT_COLOR}` };
   return (
-    <Column align="center" justify="center" style={{ width: size, height: size }}>
-      <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <RadialGradient
-            id={gradientId}
-            cx={34}
-            cy={28}
-            fx={34}
-            fy={28}
-            r={78}
-            gradientUnits="userSpaceOnUse"
-          >
-            <Stop offset={0} stopColor={ballColors.white} stopOpacity={0.6} />
-            <Stop offset={0.3} stopColor={ballColors.white} stopOpacity={0} />
-            <Stop offset={0.6} stopColor={ballColors.black} stopOpacity={0} />
-            <Stop offset={1} stopColor={ballColors.black} stopOpacity={0.45} />
-          </RadialGradient>
-        </Defs>
-        <Circle
-          cx={50}
-          cy={50}
-          r={48}
-          fill={ballColors[color]}
-          stroke={colors.borderNeutral}
-          strokeWidth={3}
-        />
-        <Circle cx={50} cy={50} r={48} fill={`url(#${gradientId})`} />
-      </Svg>
+    <View style={[styles.ball, sphere]}>
+      <View style={[styles.highlight, highlight]} />
       {children}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  ball: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.borderNeutral,
+  },
+  highlight: {
+    position: 'absolute',
+    top: '24%',
+    left: '29%',
+    width: '8%',
+    height: '8%',
+    borderRadius: '50%',
+    backgroundColor: HIGHLIGHT_COLOR,
+  },
+});

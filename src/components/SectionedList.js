@@ -14,6 +14,9 @@ const SCROLL_ANCHORING = { disabled: true };
 // Every change of rows also renders this margin, so it holds about one card.
 const DRAW_DISTANCE = 120;
 
+/** FlashList's `overrideProps` for short rows. By default it lays the first screen out two at a time. */
+export const SHORT_ROW_BATCHING = { initialDrawBatchSize: 12 };
+
 function renderTitle(title) {
   return <SectionTitle title={title} />;
 }
@@ -43,6 +46,7 @@ export function SectionedList({ sections, header, empty, footer, refresh, ref })
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={SHORT_ROW_BATCHING}
       ListHeaderComponent={header && <Column style={styles.header}>{header}</Column>}
       ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
       ListFooterComponent={footer && <Column>{footer}</Column>}

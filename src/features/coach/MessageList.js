@@ -15,6 +15,9 @@ import { UnsentMessage } from './UnsentMessage.js';
 // FlashList opens at the top of its last item, which would hide the end of a long reply.
 const END_ITEM = { type: 'end', id: 'end' };
 
+// A reply can fill the screen, and the default margin would render several more as the thread opens.
+const DRAW_DISTANCE = 120;
+
 const getItemKey = (item) => item.id;
 const getItemType = (item) => item.type;
 
@@ -46,6 +49,7 @@ export function MessageList({ items, query, scroll, unsentProps }) {
         data={data}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        drawDistance={DRAW_DISTANCE}
         renderItem={({ item }) => (
           <View style={item === END_ITEM ? styles.end : styles.item}>
             <MessageItem item={item} unsentProps={unsentProps} />

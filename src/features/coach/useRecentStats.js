@@ -2,10 +2,10 @@ import { summarizeRecentStats } from '@baulkline/domain';
 import { useMemo } from 'react';
 
 import { useToday } from '../../hooks/useToday.js';
-import { useRecords } from '../../sync/useRecords.js';
+import { useLoggedSessions } from '../sessions/useLoggedSessions.js';
 
 export function useRecentStats() {
-  const sessions = useRecords('loggedSessions');
+  const sessions = useLoggedSessions();
   const today = useToday();
   return useMemo(() => summarizeRecentStats(sessions, today), [sessions, today]);
 }

@@ -1,6 +1,7 @@
 import { swapSessionDrills } from '@baulkline/domain';
 import { useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useToast } from '../../components/ToastProvider.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -59,5 +60,10 @@ export function usePlanDraft(generatedPlan) {
     });
   }
 
-  return { draft, swapSession, removeSession };
+  // A stable identity lets a swap render its own card and no other.
+  return {
+    draft,
+    swapSession: useLatestCallback(swapSession),
+    removeSession: useLatestCallback(removeSession),
+  };
 }

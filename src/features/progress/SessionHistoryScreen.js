@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { listContentStyle, renderRefreshControl, Screen } from '../../components/Screen.js';
+import { SHORT_ROW_BATCHING } from '../../components/SectionedList.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../i18n/useFormat.js';
@@ -57,6 +58,7 @@ export function SessionHistoryScreen() {
           renderItem={renderItem}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.type}
+          overrideProps={SHORT_ROW_BATCHING}
           contentContainerStyle={listContentStyle}
           refreshControl={renderRefreshControl(refresh)}
         />

@@ -4,10 +4,10 @@ import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { useDeferredValue } from 'react';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { DeferredContent } from '../../components/DeferredContent.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
@@ -67,8 +67,6 @@ function LowerSections() {
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  // The sections that start off screen render afterwards, so that Settings opens sooner.
-  const hasFirstRenderCommitted = useDeferredValue(true, false);
   return (
     <Screen title={t('settings.title')}>
       <ProfileCard />
@@ -82,7 +80,9 @@ export function SettingsScreen() {
       <SectionTitle title={t('settings.sections.preferences')} />
       <PreferencesCard />
 
-      {hasFirstRenderCommitted && <LowerSections />}
+      <DeferredContent>
+        <LowerSections />
+      </DeferredContent>
     </Screen>
   );
 }
