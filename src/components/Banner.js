@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../hooks/useIsOnline.js';
+import { useIsTextLarge } from '../hooks/useIsTextLarge.js';
 import { radii, spacing, tints } from '../theme/tokens.js';
 
 import { Button } from './Button.js';
@@ -12,15 +13,23 @@ import { Text } from './Text.js';
 
 /** `color` is a key of `tints`. `action` is an optional `{ label, onPress }`. */
 export function Banner({ message, icon = CircleAlert, color = 'warning', action }) {
+  const hasIcon = !useIsTextLarge();
   return (
     <Column gap="none" style={[styles.banner, { backgroundColor: tints[color] }]}>
       <Row role="alert" aria-live="polite" accessible gap="md">
-        <Icon icon={icon} color={color} />
+        {hasIcon && <Icon icon={icon} color={color} />}
         <Text variant="caption" color={color}>
           {message}
         </Text>
       </Row>
-      {action && <Button variant="link" isCompact style={styles.action} {...action} />}
+      {action && (
+        <Button
+          variant="link"
+          isCompact
+          style={[styles.action, hasIcon && styles.indented]}
+          {...action}
+        />
+      )}
     </Column>
   );
 }
@@ -32,5 +41,6 @@ export function OfflineBanner({ message }) {
 
 const styles = StyleSheet.create({
   banner: { padding: spacing.md, borderRadius: radii.input },
-  action: { alignSelf: 'flex-start', marginLeft: 28, marginBottom: -spacing.sm },
+  action: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+  indented: { marginLeft: 28 },
 });

@@ -6,7 +6,7 @@ import { colors, fonts, radii, spacing } from '../theme/tokens.js';
 import { FieldError } from './FieldError.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './Layout.js';
-import { Text } from './Text.js';
+import { Text, useMaxTextScale } from './Text.js';
 
 /** The label above a control, and its error or hint below. */
 export function FieldFrame({ label, isLabelHidden, hint, error, style, children }) {
@@ -46,6 +46,7 @@ export function Field({
   onBlur,
   ...inputProps
 }) {
+  const maxTextScale = useMaxTextScale();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
@@ -56,7 +57,7 @@ export function Field({
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxTextScale}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -7,6 +7,7 @@ import { colors, spacing } from '../theme/tokens.js';
 
 import { ScreenBackground } from './ScreenBackground.js';
 import { ScreenHeader } from './ScreenHeader.js';
+import { LimitedTextScale } from './Text.js';
 
 /** The `contentContainerStyle` of a list inside a Screen with `isScrollable={false}`. */
 export const listContentStyle = { paddingHorizontal: spacing.screen, paddingBottom: spacing.xl };
@@ -64,14 +65,20 @@ export function Screen({
       {/* Android draws edge to edge and no longer resizes the window, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.column, { paddingTop: insets.top, paddingBottom }]}>
-          {header ??
-            (title !== undefined && <ScreenHeader title={title} trailing={headerTrailing} />)}
+          <LimitedTextScale>
+            {header ??
+              (title !== undefined && <ScreenHeader title={title} trailing={headerTrailing} />)}
+          </LimitedTextScale>
           {isScrollable ? (
             <ScrollContent {...scrollProps}>{children}</ScrollContent>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <LimitedTextScale>{footer}</LimitedTextScale>
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </ScreenBackground>

@@ -5,7 +5,7 @@ import { Text } from './Text.js';
 
 export function SectionTitle({ title, trailing }) {
   return (
-    <Row justify="space-between" style={{ marginTop: spacing.sm }}>
+    <Row justify="space-between" shouldWrap style={{ marginTop: spacing.sm }}>
       <Text role="heading" variant="overline" color="textSecondary">
         {title}
       </Text>

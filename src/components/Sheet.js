@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../i18n/useTranslation.js';
 import { colors, radii, spacing } from '../theme/tokens.js';
 
-import { Text } from './Text.js';
+import { LimitedTextScale, Text } from './Text.js';
 import { WindowModal } from './WindowModal.js';
 
 /**
@@ -24,13 +24,19 @@ export function Sheet({ title, footer, onClose, children }) {
           style={[styles.dismissArea, { minHeight: insets.top + spacing.xl }]}
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
-          <Text role="heading" variant="heading" style={styles.title}>
-            {title}
-          </Text>
+          <LimitedTextScale>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+          </LimitedTextScale>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <LimitedTextScale>{footer}</LimitedTextScale>
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </WindowModal>

@@ -8,7 +8,7 @@ import { colors, durations, radii, spacing } from '../theme/tokens.js';
 
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
-import { Text } from './Text.js';
+import { LimitedTextScale, Text } from './Text.js';
 
 const VISIBLE_DURATION_MS = 3500;
 const VISIBLE_DURATION_WITH_ACTION_MS = 6000;
@@ -58,7 +58,11 @@ export function ToastProvider({ children }) {
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <Toast toast={toast} setToast={setToast} />}
+      {toast && (
+        <LimitedTextScale>
+          <Toast toast={toast} setToast={setToast} />
+        </LimitedTextScale>
+      )}
     </ToastContext>
   );
 }

@@ -11,7 +11,7 @@ export function ChartLegend({ series }) {
   return (
     <Row aria-hidden gap="md" shouldWrap>
       {series.map(({ label, color = 'accent', isDashed }) => (
-        <Row key={label}>
+        <Row key={label} style={{ flexShrink: 1 }}>
           <Svg width={20} height={4}>
             <Path
               d="M0 2H20"

@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { Column, Row } from '../../components/Layout.js';
+import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
+import { TextColumn } from '../../components/TextColumn.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { useTranslation } from '../../i18n/useTranslation.js';
@@ -17,13 +18,13 @@ function SessionPrompt({ overline, color, title, actionLabel, loggerParams }) {
   const navigation = useNavigation();
   return (
     <Card style={{ paddingVertical: spacing.sm, paddingRight: spacing.sm }}>
-      <Row>
-        <Column gap="none" isFlexible>
+      <Row shouldWrap>
+        <TextColumn gap="none">
           <Text variant="overline" color={color}>
             {overline}
           </Text>
           <Text variant="strong">{title}</Text>
-        </Column>
+        </TextColumn>
         <Button
           isCompact
           label={actionLabel}

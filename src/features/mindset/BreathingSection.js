@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon.js';
 import { Column, Row } from '../../components/Layout.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { Text } from '../../components/Text.js';
+import { useTextColumnStyle } from '../../components/TextColumn.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { useTranslation } from '../../i18n/useTranslation.js';
@@ -18,12 +19,13 @@ const PATTERN_ICONS = { box: Square, 478: WavesHorizontal };
 function PatternTile({ pattern }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const tileStyle = useTextColumnStyle();
   return (
     <Card
       label={t(`mindset.breathing.patterns.${pattern}.name`)}
       accessibilityHint={t(`mindset.breathing.patterns.${pattern}.purpose`)}
       onPress={() => navigation.navigate('Breathing', { pattern })}
-      style={{ flex: 1 }}
+      style={tileStyle}
     >
       <Icon icon={PATTERN_ICONS[pattern]} size={24} />
       <Column gap="none">
@@ -48,7 +50,7 @@ export function BreathingSection() {
   return (
     <>
       <SectionTitle title={t('mindset.breathing.title')} trailing={weekTotal} />
-      <Row align="stretch">
+      <Row align="stretch" shouldWrap>
         {BREATHING_PATTERN_IDS.map((pattern) => (
           <PatternTile key={pattern} pattern={pattern} />
         ))}

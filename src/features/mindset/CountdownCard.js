@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon.js';
 import { Column, Row } from '../../components/Layout.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Text } from '../../components/Text.js';
+import { TextColumn } from '../../components/TextColumn.js';
 import { useTranslation } from '../../i18n/useTranslation.js';
 import { radii, spacing, tints } from '../../theme/tokens.js';
 import { useFormatDates } from '../tournaments/useFormatDates.js';
@@ -49,9 +50,9 @@ export function CountdownCard({ tournamentId, tournament }) {
   const checklistLabel = t('mindset.preparation.checklist');
   return (
     <Card>
-      <Row gap="lg">
+      <Row gap="lg" shouldWrap>
         <CountdownTile tournament={tournament} />
-        <Column gap="xs" isFlexible>
+        <TextColumn gap="xs">
           <Text role="heading" variant="heading">
             {tournament.name}
           </Text>
@@ -59,10 +60,10 @@ export function CountdownCard({ tournamentId, tournament }) {
           <Text variant="caption" color="textSecondary">
             {formatTournamentLocation(tournament)}
           </Text>
-        </Column>
+        </TextColumn>
       </Row>
       <Column gap="sm">
-        <Row justify="space-between">
+        <Row justify="space-between" shouldWrap>
           <Text variant="caption" color="textSecondary">
             {checklistLabel}
           </Text>
@@ -80,7 +81,6 @@ const styles = StyleSheet.create({
   tile: {
     minWidth: 88,
     minHeight: 88,
-    maxWidth: '45%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

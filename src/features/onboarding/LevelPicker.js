@@ -7,6 +7,7 @@ import { FieldError } from '../../components/FieldError.js';
 import { Icon } from '../../components/Icon.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
+import { TextColumn } from '../../components/TextColumn.js';
 import { useTranslation } from '../../i18n/useTranslation.js';
 
 export const LEVEL_BALL_COLORS = { beginner: 'yellow', club: 'blue', advanced: 'black' };
@@ -24,14 +25,14 @@ function LevelCard({ level, isSelected, onPress }) {
       isSelected={isSelected}
       onPress={onPress}
     >
-      <Row gap="md">
+      <Row gap="md" shouldWrap>
         <Ball color={LEVEL_BALL_COLORS[level]} size={42} />
-        <Column gap="none" isFlexible>
+        <TextColumn gap="none">
           <Text variant="heading">{name}</Text>
           <Text variant="caption" color="textSecondary">
             {description}
           </Text>
-        </Column>
+        </TextColumn>
         {isSelected && <Icon icon={CircleCheck} size={24} />}
       </Row>
     </Card>

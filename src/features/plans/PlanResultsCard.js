@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
+import { TextColumn } from '../../components/TextColumn.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { useTranslation } from '../../i18n/useTranslation.js';
 import { useGetDrill } from '../drills/useDrills.js';
@@ -20,12 +21,12 @@ const MAX_IMPROVEMENT_COUNT = 4;
 
 function Total({ label, value }) {
   return (
-    <Column accessible gap="none" align="center" isFlexible>
+    <TextColumn accessible gap="none" align="center">
       <Text variant="number">{value}</Text>
       <Text variant="caption" color="textSecondary" isCentered>
         {label}
       </Text>
-    </Column>
+    </TextColumn>
   );
 }
 
@@ -86,7 +87,7 @@ export function PlanResultsCard({ plan }) {
           </Text>
         </Column>
       </Row>
-      <Row align="flex-start">
+      <Row align="flex-start" shouldWrap>
         <Total
           label={t('plans.results.sessions')}
           value={`${sessionCount}/${plan.sessions.length}`}

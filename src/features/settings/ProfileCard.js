@@ -6,9 +6,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { Ball } from '../../components/Ball.js';
 import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
-import { Column, Row } from '../../components/Layout.js';
+import { Row } from '../../components/Layout.js';
 import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
+import { TextColumn } from '../../components/TextColumn.js';
 import { useTranslation } from '../../i18n/useTranslation.js';
 import { useProfile } from '../../sync/useRecords.js';
 import { Avatar } from '../home/Avatar.js';
@@ -20,9 +21,9 @@ export function ProfileCard() {
   const { displayName, level, city, country, weeklyHours, isEditor } = useProfile();
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="md" shouldWrap>
         <Avatar name={displayName} size={60} />
-        <Column gap="xs" isFlexible>
+        <TextColumn gap="xs">
           <Text variant="heading">{displayName}</Text>
           <Row>
             <Ball color={LEVEL_BALL_COLORS[level]} size={16} />
@@ -30,7 +31,7 @@ export function ProfileCard() {
               {t(`common.levels.${level}`)}
             </Text>
           </Row>
-        </Column>
+        </TextColumn>
         <IconButton
           icon={Pencil}
           size={18}

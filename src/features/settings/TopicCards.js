@@ -9,7 +9,7 @@ export function TopicCards({ keyPrefix, iconsByTopic }) {
   const { t } = useTranslation();
   return Object.entries(iconsByTopic).map(([topic, icon]) => (
     <Card key={topic}>
-      <Row gap="md">
+      <Row gap="md" shouldWrap>
         <Icon icon={icon} />
         <Text role="heading" variant="heading">
           {t(`${keyPrefix}.${topic}.title`)}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../components/Layout.js';
 import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
+import { TextColumn } from '../../components/TextColumn.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../i18n/useFormat.js';
 
@@ -34,9 +35,9 @@ const DateBlock = memo(function DateBlock({ date, isActive }) {
 export function TournamentSummary({ tournament, details, isActive = true, isMoved, children }) {
   const { name, startDate, entryFeeText } = tournament;
   return (
-    <Row gap="md">
+    <Row gap="md" shouldWrap>
       <DateBlock date={startDate} isActive={isActive} />
-      <Column gap="xs" isFlexible>
+      <TextColumn gap="xs">
         <Text variant="strong">{name}</Text>
         <Text variant="caption" color="textSecondary">
           {details}
@@ -45,7 +46,7 @@ export function TournamentSummary({ tournament, details, isActive = true, isMove
           {isActive && entryFeeText !== '' && <Tag label={entryFeeText} color="textSecondary" />}
           {children}
         </TournamentTags>
-      </Column>
+      </TextColumn>
     </Row>
   );
 }

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { Field } from '../../../components/Field.js';
 import { FieldError } from '../../../components/FieldError.js';
-import { Column, Row } from '../../../components/Layout.js';
+import { Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
+import { TextColumn } from '../../../components/TextColumn.js';
 import { useTranslation } from '../../../i18n/useTranslation.js';
 import { colors, fonts, spacing } from '../../../theme/tokens.js';
 
@@ -17,13 +18,13 @@ export function BreakCard({ values, error, updateValues }) {
     updateValues((current) => ({ ...current, highestBreak, breakBalls: [] }));
   return (
     <Card style={styles.card}>
-      <Row gap="md">
-        <Column gap="none" isFlexible>
+      <Row gap="md" shouldWrap>
+        <TextColumn gap="none">
           <Text variant="strong">{t('sessions.highestBreak')}</Text>
           <Text variant="caption" color="textSecondary">
             {t('sessions.breakHint')}
           </Text>
-        </Column>
+        </TextColumn>
         <Field
           label={t('sessions.highestBreak')}
           isLabelHidden

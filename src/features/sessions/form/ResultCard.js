@@ -14,10 +14,12 @@ import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { useDialog } from '../../../components/DialogProvider.js';
 import { IconButton } from '../../../components/IconButton.js';
-import { Column, Row } from '../../../components/Layout.js';
+import { Row } from '../../../components/Layout.js';
 import { Stepper } from '../../../components/Stepper.js';
 import { Tag } from '../../../components/Tag.js';
 import { Text } from '../../../components/Text.js';
+import { TextColumn } from '../../../components/TextColumn.js';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge.js';
 import { useFormat } from '../../../i18n/useFormat.js';
 import { useTranslation } from '../../../i18n/useTranslation.js';
 import { spacing } from '../../../theme/tokens.js';
@@ -35,6 +37,7 @@ export const ResultCard = memo(function ResultCard({
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
   const dialog = useDialog();
+  const isTextLarge = useIsTextLarge();
   const { name } = useGetResultDrill()(result);
   const counts = parseResultCounts(result);
   const rate = counts && calculateSuccessRate([counts]);
@@ -69,22 +72,22 @@ export const ResultCard = memo(function ResultCard({
         value={result[field]}
         error={error}
         onChangeText={setCount}
-        style={styles.stepper}
+        style={isTextLarge ? styles.wideStepper : styles.stepper}
       />
     );
   }
 
   return (
     <Card style={styles.card}>
-      <Row gap="xs">
-        <Column gap="none" isFlexible>
+      <Row gap="xs" shouldWrap>
+        <TextColumn gap="none">
           <Text variant="strong">{name}</Text>
           {isUnplayed && (
             <Text variant="caption" color="textSecondary">
               {t('sessions.notPlayed')}
             </Text>
           )}
-        </Column>
+        </TextColumn>
         {rate !== null && <Tag color="success" label={formatPercent(rate)} />}
         <IconButton
           icon={X}
@@ -95,7 +98,7 @@ export const ResultCard = memo(function ResultCard({
           style={styles.remove}
         />
       </Row>
-      <Row align="flex-start" justify="space-between">
+      <Row align="flex-start" justify="space-between" shouldWrap>
         {renderStepper('successes', t('sessions.successes'), successesError)}
         {renderStepper('attempts', t('sessions.attempts'), attemptsError)}
       </Row>
@@ -117,6 +120,7 @@ export const ResultCard = memo(function ResultCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.sm, paddingHorizontal: spacing.md },
   stepper: { flex: 1, maxWidth: 144 },
+  wideStepper: { width: '100%' },
   remove: { marginRight: -spacing.sm },
   score: { marginBottom: -spacing.md },
 });

@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/IconButton.js';
 import { Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge.js';
 import { useTranslation } from '../../../i18n/useTranslation.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens.js';
 
@@ -21,6 +22,7 @@ export const ScoringActions = memo(function ScoringActions({
   onNext,
 }) {
   const { t } = useTranslation();
+  const hasIcons = !useIsTextLarge();
   const nextLabel = isLastDrill ? t('sessions.scoring.review') : t('sessions.scoring.next');
   return (
     <Row style={styles.row}>
@@ -30,7 +32,7 @@ export const ScoringActions = memo(function ScoringActions({
         onPress={onUndo}
         style={styles.action}
       >
-        <Icon icon={Undo2} color="textPrimary" />
+        {hasIcons && <Icon icon={Undo2} color="textPrimary" />}
         <Text variant="strong">{t('common.undo')}</Text>
       </Touchable>
       {canAddDrill && (
@@ -38,7 +40,7 @@ export const ScoringActions = memo(function ScoringActions({
       )}
       <Touchable label={nextLabel} onPress={onNext} style={[styles.action, styles.next]}>
         <Text variant="strong">{nextLabel}</Text>
-        <Icon icon={ChevronRight} color="textPrimary" />
+        {hasIcons && <Icon icon={ChevronRight} color="textPrimary" />}
       </Touchable>
     </Row>
   );
