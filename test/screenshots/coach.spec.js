@@ -75,7 +75,16 @@ test('a player with history', async ({ app, capture, page }) => {
   await expect(
     app.getText(t('coach.messagesLeft', { remainingCount: 28, limit: 30 })),
   ).toBeVisible();
-  await expect(app.getControl(t('ai.report')).last()).toBeInViewport();
+  // FlashList recycles rows, so the last reply is the lowest one and not the last in the DOM.
+  const reportButtons = app.getControl(t('ai.report'));
+  await expect(async () => {
+    const tops = await reportButtons.evaluateAll((buttons) =>
+      buttons.map((button) => button.getBoundingClientRect().top),
+    );
+    await expect(reportButtons.nth(tops.indexOf(Math.max(...tops)))).toBeInViewport({
+      timeout: 300,
+    });
+  }).toPass();
   await capture('10-follow-up');
   await app.press(t('ai.report'));
   await capture('11-report');

@@ -4,6 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { DeferredContent } from '../../components/DeferredContent.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Row } from '../../components/Layout.js';
@@ -109,20 +110,22 @@ export function DrillDetailScreen({ navigation, route }) {
       <SetupCard drill={drill} />
       {isFromCatalog && <DrillTargets drill={drill} />}
       <DrillResultsLink drillId={drillId} />
-      {drill.layout?.shot && <ShotGuide shot={drill.layout.shot} />}
-      {isFromCatalog && <CoachingSections drill={drill} />}
-      {harderDrill && (
-        <>
-          <SectionTitle title={t('drills.detail.nextDrill')} />
-          <Card isList>
-            <DrillRow
-              drill={harderDrill}
-              subtitle={summarizeDrill(t, harderDrill)}
-              onPress={() => navigation.push('DrillDetail', { drillId: harderDrill.id })}
-            />
-          </Card>
-        </>
-      )}
+      <DeferredContent>
+        {drill.layout?.shot && <ShotGuide shot={drill.layout.shot} />}
+        {isFromCatalog && <CoachingSections drill={drill} />}
+        {harderDrill && (
+          <>
+            <SectionTitle title={t('drills.detail.nextDrill')} />
+            <Card isList>
+              <DrillRow
+                drill={harderDrill}
+                subtitle={summarizeDrill(t, harderDrill)}
+                onPress={() => navigation.push('DrillDetail', { drillId: harderDrill.id })}
+              />
+            </Card>
+          </>
+        )}
+      </DeferredContent>
     </Screen>
   );
 }
