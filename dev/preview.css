@@ -6,3 +6,13 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* react-native-web ignores a Switch's thumbColor while it is on. */
+[style*='background-color: rgb(0, 150, 136)'] {
+  background-color: #f4f7fb !important;
+}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ballColors, colors } from '../theme/tokens.js';
 
-const HIGHLIGHT_COLOR = `${ballColors.white}70`;
+const HIGHLIGHT_COLOR = `${ballColors.white}A0`;
 const SHADE_COLOR = `${ballColors.black}80`;
 
 /** A shaded snooker ball. `color` is a key of `ballColors`; `children` are centered on it. */
@@ -15,7 +15,7 @@ export function Ball({ color, size, children }) {
     backgroundColor: ballColors[color],
     boxShadow: `inset ${-size * 0.08}px ${-size * 0.1}px ${size * 0.22}px ${SHADE_COLOR}`,
   };
-  const highlight = { boxShadow: `0px 0px ${size * 0.2}px ${size * 0.07}px ${HIGHLIGHT_COLOR}` };
+  const highlight = { boxShadow: `0px 0px ${size * 0.18}px ${size * 0.08}px ${HIGHLIGHT_COLOR}` };
   return (
     <View style={[styles.ball, sphere]}>
       <View style={[styles.highlight, highlight]} />

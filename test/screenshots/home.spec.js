@@ -30,7 +30,7 @@ test('storage and sync problems', async ({ app, capture, page }) => {
     `baulkline/${userId}/drills/damaged`,
   );
   await page.reload();
-  await app.getText(app.t('home.unreadableItems', { count: 1 })).waitFor();
+  await app.getText(app.t('home.unreadableItems')).waitFor();
   await capture('03-damaged-record');
   await app.press(app.t('home.dismiss'));
 

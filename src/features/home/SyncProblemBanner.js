@@ -17,9 +17,7 @@ export function SyncProblemBanner() {
   }
   if (unreadableItemCount > 0) {
     const action = { label: t('home.dismiss'), onPress: discard.run };
-    return (
-      <Banner message={t('home.unreadableItems', { count: unreadableItemCount })} action={action} />
-    );
+    return <Banner message={t('home.unreadableItems')} action={action} />;
   }
   if (failingWriteCount > 0 && isOnline) {
     const action = { label: t('common.retry'), onPress: engine.flushOutbox };

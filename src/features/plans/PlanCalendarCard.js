@@ -13,8 +13,8 @@ export function PlanCalendarCard({ plan, selectedDate, onSelect }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { weeklyHours } = useProfile();
-  const months = [plan.startDate, getPlanEndDate(plan.startDate, plan.lengthDays)].map((date) =>
-    formatDate(date, 'month'),
+  const [first, last] = [plan.startDate, getPlanEndDate(plan.startDate, plan.lengthDays)].map(
+    (date) => formatDate(date, 'month'),
   );
   const summary =
     plan.status === 'active'
@@ -26,7 +26,9 @@ export function PlanCalendarCard({ plan, selectedDate, onSelect }) {
   return (
     <Card>
       <Row justify="space-between" shouldWrap>
-        <Text variant="strong">{[...new Set(months)].join(' – ')}</Text>
+        <Text variant="strong">
+          {first === last ? first : t('plans.detail.monthRange', { first, last })}
+        </Text>
         <Text variant="caption" color="textSecondary">
           {summary}
         </Text>

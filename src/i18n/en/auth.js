@@ -4,8 +4,7 @@ export const auth = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   signIn: 'Sign in',
-  signInExpired:
-    'You’ve been signed out. Sign in again to carry on: your training is safe on this phone.',
+  signInExpired: 'You’ve been signed out. Sign in again to carry on where you left off.',
   forgotPassword: 'Forgot password?',
   newHere: 'New here?',
   createAccount: 'Create an account',

@@ -16,7 +16,9 @@ export const home = {
   storageFull:
     'Your phone’s storage is full, so new changes can’t be saved. Free up some space. Everything already saved is safe.',
   unreadableItems:
-    'Some data on this phone is damaged (entries: {{count}}). Anything that had synced is being fetched again, and your other changes are safe.',
-  failingWrites:
-    'Changes waiting to sync: {{count}}. They are safe on this phone, and we’ll keep trying.',
+    'Some data on this phone is damaged. Anything that had synced is being fetched again, and your other changes are safe.',
+  failingWrites_one:
+    '{{count}} change is waiting to sync. It’s safe on this phone, and we’ll keep trying.',
+  failingWrites_other:
+    '{{count}} changes are waiting to sync. They’re safe on this phone, and we’ll keep trying.',
 };

@@ -97,6 +97,7 @@ export const plans = {
     replace: 'Archive and save',
   },
   detail: {
+    monthRange: '{{first}} – {{last}}',
     weeklyMinutes: '{{minutes}} of {{budget}} min a week',
     successRate: '{{rate}} success',
     restMessage: 'Time away from the table helps practice sink in.',

@@ -4,8 +4,7 @@ export const auth = {
   showPassword: 'Pokaż hasło',
   hidePassword: 'Ukryj hasło',
   signIn: 'Zaloguj się',
-  signInExpired:
-    'Nastąpiło wylogowanie. Zaloguj się ponownie: Twoje treningi są bezpieczne w telefonie.',
+  signInExpired: 'Nastąpiło wylogowanie. Zaloguj się ponownie, aby wrócić do treningów.',
   forgotPassword: 'Nie pamiętasz hasła?',
   newHere: 'Pierwszy raz?',
   createAccount: 'Załóż konto',

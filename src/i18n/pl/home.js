@@ -17,7 +17,11 @@ export const home = {
   storageFull:
     'Pamięć telefonu jest pełna, więc nie można zapisać nowych zmian. Zwolnij trochę miejsca. To, co już zapisano, jest bezpieczne.',
   unreadableItems:
-    'Część danych w telefonie jest uszkodzona (wpisy: {{count}}). To, co było zsynchronizowane, pobieramy ponownie, a pozostałe zmiany są bezpieczne.',
-  failingWrites:
-    'Zmiany czekające na synchronizację: {{count}}. Są bezpieczne w telefonie, a my próbujemy dalej.',
+    'Część danych w telefonie jest uszkodzona. To, co było zsynchronizowane, pobieramy ponownie, a pozostałe zmiany są bezpieczne.',
+  failingWrites_one:
+    '{{count}} zmiana czeka na wysłanie. Jest bezpieczna w telefonie, a my próbujemy dalej.',
+  failingWrites_few:
+    '{{count}} zmiany czekają na wysłanie. Są bezpieczne w telefonie, a my próbujemy dalej.',
+  failingWrites_many:
+    '{{count}} zmian czeka na wysłanie. Są bezpieczne w telefonie, a my próbujemy dalej.',
 };

@@ -99,6 +99,7 @@ export const plans = {
     replace: 'Archiwizuj i zapisz',
   },
   detail: {
+    monthRange: '{{first}} – {{last, lowercase}}',
     weeklyMinutes: '{{minutes}} z {{budget}} min tygodniowo',
     successRate: 'skuteczność {{rate}}',
     restMessage: 'Przerwa od stołu pomaga utrwalić trening.',
