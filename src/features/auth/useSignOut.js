@@ -39,7 +39,7 @@ export function useSignOut() {
       }));
     if (shouldSignOut) {
       // Signing out must also work offline, where the token stays in the profile.
-      await withTimeout(removePushToken()).catch(() => {});
+      await removePushToken().catch(() => {});
       await eraseAndSignOut();
     }
   });

@@ -53,12 +53,12 @@ export function usePushRegistration() {
 
 /** Returns a function that takes this phone's token out of the profile, and leaves another phone's. */
 export function useRemovePushToken() {
+  const { profileRepository } = useServices();
   const profile = useProfile();
-  const updateOnlineProfile = useUpdateOnlineProfile();
   const [storedToken] = useLocalValue(STORED_TOKEN);
   return async function removePushToken() {
     if (storedToken && storedToken === profile.pushToken) {
-      await updateOnlineProfile({ pushToken: null });
+      await profileRepository.updateOnlineFields(profile.id, { pushToken: null });
     }
   };
 }
