@@ -6,6 +6,7 @@ import { Chip, ChipGroup } from '../../components/Chip.js';
 import { useDialog } from '../../components/DialogProvider.js';
 import { Column } from '../../components/Layout.js';
 import { SearchField } from '../../components/SearchField.js';
+import { LimitedTextScale } from '../../components/Text.js';
 import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
 
@@ -46,30 +47,32 @@ export function DrillFilters({ filters, hasLevelFilter, onChange }) {
     ...CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) })),
   ];
   return (
-    <Column gap="sm" style={styles.container}>
-      <SearchField
-        label={t('drills.search')}
-        value={filters.query}
-        onChangeText={(query) => onChange({ query })}
-        style={styles.inset}
-      />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.inset, styles.chips]}
-      >
-        {hasLevelFilter && (
-          <LevelChip level={filters.level} onChange={(level) => onChange({ level })} />
-        )}
-        <ChipGroup
-          label={t('drills.form.category')}
-          options={categoryOptions}
-          value={filters.category}
-          onChange={(category) => onChange({ category })}
+    <LimitedTextScale>
+      <Column gap="sm" style={styles.container}>
+        <SearchField
+          label={t('drills.search')}
+          value={filters.query}
+          onChangeText={(query) => onChange({ query })}
+          style={styles.inset}
         />
-      </ScrollView>
-    </Column>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.inset, styles.chips]}
+        >
+          {hasLevelFilter && (
+            <LevelChip level={filters.level} onChange={(level) => onChange({ level })} />
+          )}
+          <ChipGroup
+            label={t('drills.form.category')}
+            options={categoryOptions}
+            value={filters.category}
+            onChange={(category) => onChange({ category })}
+          />
+        </ScrollView>
+      </Column>
+    </LimitedTextScale>
   );
 }
 

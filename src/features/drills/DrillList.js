@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { SectionedList } from '../../components/SectionedList.js';
-import { LimitedTextScale } from '../../components/Text.js';
 import { useNextFrameValue } from '../../hooks/useNextFrameValue.js';
 import { useTranslation } from '../../i18n/useTranslation.js';
 import { spacing } from '../../theme/tokens.js';
@@ -71,13 +70,12 @@ export function DrillList({ drills, hasLevelFilter, Action, refresh }) {
   const clearFilters = useCallback(() => setFilters(NO_FILTERS), []);
   return (
     <>
-      <LimitedTextScale>
-        <DrillFilters
-          filters={filters}
-          hasLevelFilter={hasLevelFilter}
-          onChange={(changes) => setFilters((current) => ({ ...current, ...changes }))}
-        />
-      </LimitedTextScale>
+      <DrillFilters
+        filters={filters}
+        hasLevelFilter={hasLevelFilter}
+        onChange={(changes) => setFilters((current) => ({ ...current, ...changes }))}
+      />
+
       <MatchingDrills
         drills={drills}
         filters={deferredFilters}
