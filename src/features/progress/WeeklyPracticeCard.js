@@ -1,6 +1,6 @@
 import { countWeekStreak, listWeeklyMinutes } from '@baulkline/domain';
 import Flame from 'lucide-react-native/icons/flame';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -78,7 +78,7 @@ export const WeeklyPracticeCard = memo(function WeeklyPracticeCard() {
   const { t } = useTranslation();
   const { formatMinutes } = useFormat();
   const today = useToday();
-  const sessions = useDeferredValue(useLoggedSessions());
+  const sessions = useLoggedSessions();
   const budgetMinutes = useProfile().weeklyHours * 60;
   const weeks = useMemo(() => listWeeklyMinutes(sessions, today, WEEK_COUNT), [sessions, today]);
   const timeText = formatMinutes(weeks.at(-1).minutes);

@@ -7,8 +7,8 @@ import { useLoggedSessions } from '../sessions/useLoggedSessions.js';
 
 export function useProgressReport(dayCount) {
   const today = useToday();
-  // The tab stays mounted behind other screens, where a save must not wait for its charts.
-  const sessions = useDeferredValue(useLoggedSessions());
+  const sessions = useLoggedSessions();
+  // The tab stays mounted behind other screens, where a check-in must not wait for its charts.
   const checkIns = useDeferredValue(useRecords('checkIns'));
   return useMemo(
     () => buildProgressReport({ sessions, checkIns, today, dayCount }),
