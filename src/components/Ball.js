@@ -7,7 +7,7 @@ const SHADE_COLOR = `${ballColors.black}80`;
 
 /** A shaded snooker ball. `color` is a key of `ballColors`; `children` are centered on it. */
 export function Ball({ color, size, children }) {
-  // Two views with shadows mount several times faster than an SVG gradient.
+  // Shadows shade the ball with two views, where an SVG gradient needs nine elements.
   const sphere = {
     width: size,
     height: size,
